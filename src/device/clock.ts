@@ -1,0 +1,6 @@
+import { momentOf } from '../domain/time/dates';
+import type { Moment } from '../types/time';
+
+export function now(): Moment {
+    return momentOf(new Date());
+}

@@ -1,0 +1,23 @@
+/** Text as typed, without spaces at its ends or doubled inside it. */
+export function tidyText(text: string): string {
+    return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Two names are the same when these keys are: letter case and spacing do not count. */
+export function nameKey(text: string): string {
+    return tidyText(text).normalize('NFC').toLowerCase();
+}
+
+/** "1 student", "3 students". */
+export function counted(count: number, one: string, many = `${one}s`): string {
+    return `${count} ${count === 1 ? one : many}`;
+}
+
+/** "Ari", "Ari and Bo", "Ari, Bo and Cam". */
+export function listed(items: readonly string[]): string {
+    return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+export function messageOf(error: unknown): string {
+    return error instanceof Error ? error.message : String(error);
+}

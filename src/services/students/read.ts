@@ -1,0 +1,15 @@
+import { nameKey } from '../../domain/text/words';
+import type { Reader } from '../../types/store';
+import type { Student } from '../../types/students';
+
+/** The class in order of name. */
+export function readStudents(db: Reader): Student[] {
+    const keyOf = (student: Student): string => `${nameKey(student.name).normalize('NFD')} ${student.id}`;
+    return [...db.list('students')].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+}
+
+export function requireStudent(db: Reader, studentId: string): Student {
+    const student = db.get('students', studentId);
+    if (!student) throw new Error('That student is no longer in the class.');
+    return student;
+}

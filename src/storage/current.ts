@@ -1,0 +1,22 @@
+import type { Draft, Reader, Saved } from '../types/store';
+import type { Repository } from './repository';
+
+let current: Repository | undefined;
+
+/** Names the repository that every service uses: the device's at launch, or one in memory for a test. */
+export function setRepository(next: Repository): void {
+    current = next;
+}
+
+export function repository(): Repository {
+    if (!current) throw new Error('The records have not been opened yet.');
+    return current;
+}
+
+export function query<T>(select: (db: Reader) => T): Promise<T> {
+    return repository().query(select);
+}
+
+export function transact<T>(work: (db: Draft) => T): Promise<Saved<T>> {
+    return repository().transact(work);
+}

@@ -1,0 +1,5 @@
+import type { Moment } from './time';
+
+export type BackupLog = { id: 'last'; exported: Moment };
+
+export type StorageRecords = { backups: BackupLog };
