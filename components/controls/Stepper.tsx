@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import Row from '../layout/Row';
+import AppText from './AppText';
+import Field, { type FieldText } from './Field';
+import IconButton from './IconButton';
+
+type Props = FieldText & {
+    value: number;
+    min: number;
+    max: number;
+    step?: number;
+    format?: (value: number) => string;
+    onChange: (value: number) => void;
+};
+
+export default function Stepper({
+    value,
+    min,
+    max,
+    step = 1,
+    format = String,
+    onChange,
+    ...field
+}: Props): ReactElement {
+    const move = (by: number): void => onChange(Math.min(max, Math.max(min, value + by)));
+    return (
+        <Field {...field}>
+            <Row>
+                <IconButton
+                    icon="minus"
+                    label={`Decrease ${field.label}`}
+                    disabled={value <= min}
+                    onPress={() => move(-step)}
+                />
+                <AppText variant="heading" center aria-live="polite" style={styles.value}>
+                    {format(value)}
+                </AppText>
+                <IconButton
+                    icon="plus"
+                    label={`Increase ${field.label}`}
+                    disabled={value >= max}
+                    onPress={() => move(step)}
+                />
+            </Row>
+        </Field>
+    );
+}
+
+const styles = StyleSheet.create({ value: { minWidth: 56 } });

@@ -1,0 +1,24 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/src/theme';
+
+type Props = { columns: number; gap?: keyof typeof spacing; children: ReactNode };
+
+export default function Grid({ columns, gap = 'md', children }: Props): ReactElement {
+    const half = spacing[gap] / 2;
+    return (
+        <View style={[styles.grid, { margin: -half }]}>
+            {Children.toArray(children).map((child) => (
+                <View
+                    key={(child as ReactElement).key}
+                    style={{ width: `${99.99 / columns}%`, padding: half }}
+                >
+                    {child}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap' } });

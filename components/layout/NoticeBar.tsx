@@ -1,0 +1,48 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { clearNotice, perform, useNotice } from '@/src/state/notice';
+import { colors, radius, spacing } from '@/src/theme';
+
+import AppText from '../controls/AppText';
+import Button from '../controls/Button';
+import IconButton from '../controls/IconButton';
+import Row from './Row';
+
+type Props = { inDialog?: boolean };
+
+/** The outcome of the latest action. An error shows in the open dialog if there is one. */
+export default function NoticeBar({ inDialog = false }: Props): ReactElement | null {
+    const notice = useNotice((state) =>
+        (!!state.notice?.failed && state.dialogs > 0) === inDialog ? state.notice : undefined,
+    );
+    useEffect(() => {
+        if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
+    }, [notice]);
+    if (!notice) return null;
+    const { text, failed, undo } = notice;
+    return (
+        <Row role={failed ? 'alert' : 'status'} style={[styles.bar, failed && styles.failed]}>
+            <AppText color={failed ? 'danger' : 'onDeep'} style={styles.text}>
+                {text}
+            </AppText>
+            {undo && <Button title="Undo" kind="accent" onPress={() => void perform(undo, 'Undone')} />}
+            <IconButton icon="xmark" label="Dismiss" onPress={clearNotice} />
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        marginHorizontal: spacing.lg,
+        marginVertical: spacing.sm,
+        padding: spacing.sm,
+        paddingLeft: spacing.lg,
+        borderRadius: radius.card,
+        borderWidth: 1,
+        borderColor: colors.controlBorder,
+        backgroundColor: colors.summary,
+    },
+    failed: { backgroundColor: colors.dangerGround, borderColor: colors.danger },
+    text: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { spacing } from '@/src/theme';
+
+type Props = ViewProps & { gap?: keyof typeof spacing; wrap?: boolean; spread?: boolean };
+
+export default function Row({ gap = 'sm', wrap, spread, style, ...rest }: Props): ReactElement {
+    return (
+        <View
+            {...rest}
+            style={[styles.row, { gap: spacing[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+    wrap: { flexWrap: 'wrap' },
+    spread: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/src/theme';
+
+import NoticeBar from './NoticeBar';
+
+type Props = {
+    ground?: 'deep' | 'soft';
+    header?: ReactNode;
+    /** Stays in view below the content. */
+    footer?: ReactNode;
+    /** False where the content fills the screen or scrolls by itself. */
+    scroll?: boolean;
+    children?: ReactNode;
+};
+
+export default function Screen({
+    ground = 'soft',
+    header,
+    footer,
+    scroll = true,
+    children,
+}: Props): ReactElement {
+    const focused = useIsFocused();
+    return (
+        <SafeAreaView style={[styles.fill, styles[ground]]}>
+            {focused && <StatusBar style={ground === 'deep' ? 'light' : 'dark'} />}
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                {header && <View style={styles.header}>{header}</View>}
+                {scroll ? (
+                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={[styles.content, styles.fill]}>{children}</View>
+                )}
+                {focused && <NoticeBar />}
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </KeyboardAvoidingView>
+        </SafeAreaView>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    deep: { backgroundColor: colors.deepGround },
+    soft: { backgroundColor: colors.softGround },
+    header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+    content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+    footer: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.md,
+    },
+});

@@ -1,0 +1,3 @@
+export { colors } from './colors';
+export { radius, shadow, spacing, target } from './shape';
+export { fonts, text } from './text';
