@@ -31,19 +31,49 @@ export type Task = Pictured & {
 /** What the plan holds for one student on one date, before the layers are put together. */
 export type PlanLayers = { template: Task[]; weekday: Task[]; finishBy?: LocalTime };
 
-/** One dated version of a template's task. `dayNumber` is null for Every day, and `until` is excluded. */
-export type TemplateRow = {
-    id: string;
-    dayNumber: number | null;
-    from: LocalDate;
-    until?: LocalDate;
-    task: Task;
+/** A row holds from one date until another, which is excluded. */
+export type Dated = { id: string; from: LocalDate; until?: LocalDate };
+
+/** One dated version of a template's task. `dayNumber` is null for Every day. */
+export type TemplateRow = Dated & { dayNumber: number | null; task: Task };
+
+/** One dated version of a task that is laid over the template. 1 is Monday and 7 is Sunday. */
+export type WeekdayRow = Dated & { weekdays: number[]; task: Task };
+
+/** A weekday on which the student's day always ends early. */
+export type FinishRow = Dated & { weekday: number; time: LocalTime };
+
+export type TaskForm = Omit<Task, 'id' | 'activityId' | 'order'>;
+
+/** How far an edit to the plan reaches. It never reaches a date before today. */
+export type Reach = {
+    /** Today, unless a later date is given. */
+    from?: LocalDate;
+    /** Leaves alone the dates that already have marks or changes. */
+    keepChangedDays?: boolean;
+    /** Gives today a new task whose time has passed, even though today has marks. */
+    addPastTimes?: boolean;
 };
+
+/** The list that an edit works on: a template, or with `todayOnly` today's list and nothing else. */
+export type PlanTarget = Reach & { studentId: string; dayNumber: number | null; todayOnly?: boolean };
+
+export type StarterDayId = 'full' | 'half';
 
 export type PlanRecords = {
     activities: Activity;
     /** By student. */
     templates: TemplateRow;
+    /** By student. */
+    weekdayTasks: WeekdayRow;
+    /** By student. */
+    earlyFinishes: FinishRow;
 };
 
-export type PlanRoutes = { ScheduleBuilder: undefined };
+export type PlanRoutes = {
+    ScheduleBuilder: undefined;
+    TaskEditor: { target: PlanTarget; taskId?: string };
+    WeekdayTaskEditor: { studentId: string; taskId?: string };
+    EditEverywhere: { activityId: string; from?: LocalDate };
+    SchedulePreview: undefined;
+};
