@@ -8,7 +8,22 @@ export type Backend = {
     names(): Promise<CollectionName[]>;
     write(changes: readonly Change[]): Promise<void>;
     replaceAll(collections: AsyncIterable<Collection> | Iterable<Collection>): Promise<void>;
+    /** True if opening found that some saved change could not be read. */
+    lostChanges?(): boolean;
 };
+
+const DAMAGE = 'DamagedRecords';
+
+/** The error for a collection that exists but cannot be read. It must never pass for an empty one. */
+export function damageTo(collection: CollectionName): Error {
+    const [kind] = collection.split('/');
+    const message = `Some saved records (${kind}) are damaged. In Settings, export what can be read or import a backup.`;
+    return Object.assign(new Error(message), { name: DAMAGE });
+}
+
+export function isDamage(error: unknown): boolean {
+    return error instanceof Error && error.name === DAMAGE;
+}
 
 export function applyChange(records: Map<string, StoredRecord>, change: Change): void {
     if (change.op === 'put') records.set(change.record.id, change.record);

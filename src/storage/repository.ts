@@ -10,6 +10,8 @@ export type Surroundings = { now(): Moment; newId(): string };
 /** A query's latest result, which is undefined until its collections have loaded. */
 export type Watcher<T> = { current(): T | undefined; subscribe(listener: () => void): () => void };
 
+export type Source = Pick<Backend, 'read' | 'names' | 'lostChanges'>;
+
 export type Repository = {
     get<N extends CollectionName>(collection: N, id: string): Promise<RecordOf<N> | undefined>;
     list<N extends CollectionName>(collection: N): Promise<readonly RecordOf<N>[]>;
@@ -18,6 +20,8 @@ export type Repository = {
     clearAll(): Promise<void>;
     commit(changes: readonly Change[]): Promise<void>;
     replaceAll: Backend['replaceAll'];
+    /** Reads the backend with no commit in between, and without keeping what it reads in memory. */
+    inspect<T>(job: (source: Source) => Promise<T>): Promise<T>;
     query<T>(select: (db: Reader) => T): Promise<T>;
     /** Runs one action after all earlier ones, on the records as they then are, as one commit. */
     transact<T>(work: (db: Draft) => T): Promise<Saved<T>>;
@@ -142,6 +146,7 @@ export function createRepository(backend: Backend, surroundings: Surroundings): 
         clearAll: () => replaceAll([]),
         commit,
         replaceAll,
+        inspect: (job) => inTurn(() => job(backend)),
         query,
         transact,
         watch,

@@ -1,0 +1,47 @@
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
+
+import type { Disk } from '../types/storage';
+
+const NAME = 'visual-schedule-records';
+
+/** Long enough for a page that is being reloaded to let go. */
+const LOCK_WAIT_MS = 2000;
+
+let claimed = false;
+
+/** Holds a lock until the page closes. Two tabs would each write a journal that the other never saw. */
+function claimRecords(): Promise<void> {
+    if (claimed || !navigator.locks) return Promise.resolve();
+    return new Promise((resolve, reject) => {
+        navigator.locks
+            .request(NAME, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
+                claimed = true;
+                resolve();
+                return new Promise(() => undefined);
+            })
+            .catch(() =>
+                reject(new Error('The app is open in another tab. Close that tab, then try again.')),
+            );
+    });
+}
+
+export async function openDisk(): Promise<Disk> {
+    await claimRecords();
+    // Not awaited, because Firefox answers only when the user does.
+    void navigator.storage?.persist?.().catch(() => undefined);
+    const store = createStore(NAME, 'files');
+    const inside = async (folder: string): Promise<string[]> =>
+        (await keys<string>(store)).filter((key) => key.startsWith(`${folder}/`));
+    return {
+        read: (path) => get<string>(path, store),
+        has: async (path) => (await get(path, store)) !== undefined,
+        write: (path, text) => set(path, text, store),
+        remove: async (path) => delMany([path, ...(await inside(path))], store),
+        async list(folder) {
+            const names = (await inside(folder)).map((key) =>
+                key.slice(folder.length + 1).replace(/\/.*/, ''),
+            );
+            return [...new Set(names)];
+        },
+    };
+}

@@ -1,0 +1,115 @@
+import type { Disk } from '../../types/storage';
+import type { Change, CollectionName } from '../../types/store';
+import { readSlots } from './documents';
+import { decode, SETTLE_MS } from './files';
+
+const FORMAT = 1;
+export const FORMAT_FILE = `log/format-${FORMAT}`;
+
+/** A place in the journal, with the data folder in use there. Names sort in the order of writing. */
+export type Point = { name: string; root: string; written: number };
+
+export type Entry = Point & {
+    previous: string;
+    changes: readonly Change[];
+    /** The documents that a restore put in its new folder. */
+    filled?: CollectionName[];
+};
+
+export type Log = {
+    /** The documents hold everything up to here. */
+    marker: Point;
+    entries: Entry[];
+    /** The entry up to which a tidy has begun to write documents. */
+    goal?: string;
+    lastNumber: number;
+    hasFormat: boolean;
+    /** Part of the journal is missing in a way that no crash explains. */
+    damaged: boolean;
+};
+
+const START: Point = { name: '0', root: '0', written: 0 };
+
+/** All of a marker is in its name, so it cannot be torn. */
+export const markerFile = ({ name, root, written }: Point): string => `${name}.${root}.${written}.mark`;
+
+export const headOf = (log: Log): Point => log.entries.at(-1) ?? log.marker;
+
+export function entriesIn(log: Log, root: string): Entry[] {
+    return log.entries.filter((entry) => entry.root === root);
+}
+
+function markerFrom(file: string | undefined): Point {
+    const [name, root, written] = file?.split('.') ?? [];
+    return name && root ? { name, root, written: Number(written) } : START;
+}
+
+async function readEntry(disk: Disk, file: string): Promise<Entry[]> {
+    const found = decode((await disk.read(`log/${file}`)) ?? '');
+    const whole = `${found?.name}.json` === file && typeof found?.root === 'string';
+    return whole && Array.isArray(found.changes) ? [found as Entry] : [];
+}
+
+/** A power cut just after a restore can keep its entry and lose its files. The old folder then stands. */
+async function isBacked(disk: Disk, entry: Entry): Promise<boolean> {
+    for (const name of entry.filled ?? []) {
+        if (!(await readSlots(disk, entry.root, name)).newest) return false;
+    }
+    return true;
+}
+
+/** The entries that lead back to `start`. At a fork the highest number wins. */
+function link(start: string, entries: readonly Entry[]): Entry[] {
+    const linked = new Map<string, Entry>();
+    let last: Entry | undefined;
+    for (const entry of entries) {
+        if (entry.previous !== start && !linked.has(entry.previous)) continue;
+        linked.set(entry.name, entry);
+        last = entry;
+    }
+    const chain: Entry[] = [];
+    for (let entry = last; entry; entry = linked.get(entry.previous)) chain.push(entry);
+    return chain.reverse();
+}
+
+/** A crash strands at most its last minute. A longer run follows a damaged entry, and is worth keeping. */
+function strandedAfter(head: Point, entries: readonly Entry[]): Entry[] {
+    const later = entries.filter((entry) => entry.name > head.name);
+    const run = link(later[0]?.previous ?? '', later);
+    return (run.at(-1)?.written ?? 0) - (run[0]?.written ?? 0) > SETTLE_MS ? run : [];
+}
+
+/** Finds where the journal stands. It writes nothing. */
+export async function readLog(disk: Disk): Promise<Log> {
+    const [files, folders] = await Promise.all([disk.list('log'), disk.list('data')]);
+    files.sort();
+    if (files.some((file) => Number(/^format-(\d+)$/.exec(file)?.[1]) > FORMAT)) {
+        throw new Error(
+            'These records were saved by a newer version of the app. Update the app to open them. Nothing has been changed.',
+        );
+    }
+    const ending = (suffix: string): string[] => files.filter((file) => file.endsWith(suffix));
+    const marker = markerFrom(ending('.mark').at(-1));
+    const later = ending('.json').filter((file) => file.slice(0, -'.json'.length) > marker.name);
+    const found = (await Promise.all(later.map((file) => readEntry(disk, file)))).flat();
+    const backed = await Promise.all(found.map((entry) => isBacked(disk, entry)));
+    const usable = found.filter((_, index) => backed[index]);
+    const log: Log = {
+        marker,
+        entries: link(marker.name, usable),
+        goal: ending('.goal').at(-1)?.slice(0, -'.goal'.length),
+        lastNumber: [...files, ...folders].reduce((most, name) => Math.max(most, parseInt(name, 10) || 0), 0),
+        hasFormat: files.some((file) => `log/${file}` === FORMAT_FILE),
+        damaged: false,
+    };
+    const stranded = strandedAfter(headOf(log), found);
+    if (stranded.length) return { ...log, entries: [...log.entries, ...stranded], damaged: true };
+    const lastFolder = folders.sort().at(-1);
+    if (headOf(log) === START && lastFolder) {
+        // Documents without a marker: the journal is lost, but the class is not empty.
+        const [first] = found;
+        const entries = first ? link(first.previous, found) : [];
+        return { ...log, marker: { ...START, root: lastFolder }, entries, damaged: true };
+    }
+    return log;
+}
