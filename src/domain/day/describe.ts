@@ -1,0 +1,43 @@
+import type { ChangeNote, DayChange, DayEdit } from '../../types/day';
+import { changePictures } from '../../data/changes';
+import { counted } from '../text/words';
+import { formatClock, formatMinutes } from '../time/format';
+
+export function describeEdit(edit: DayEdit): string {
+    switch (edit.kind) {
+        case 'insertNow':
+            return `${edit.activity.title} now`;
+        case 'add':
+            return `${edit.activity.title} added at ${formatClock(edit.time)}`;
+        case 'replace':
+            return `${edit.target.title} replaced by ${edit.activity.title}`;
+        case 'swap':
+            return `${edit.target.title} and ${edit.other.title} trade places`;
+        case 'skip':
+            return `No ${edit.target.title}`;
+        case 'restore':
+            return `${edit.target.title} is back on`;
+        case 'runningLate':
+            return `Running ${formatMinutes(edit.minutes)} late`;
+        case 'lateStart':
+            return `School starts ${formatMinutes(edit.minutes)} late`;
+        case 'earlyFinish':
+            return `School ends at ${formatClock(edit.time)}`;
+        case 'useDay':
+            return `A different day: ${edit.name}`;
+        case 'byHand': {
+            const count = edit.put.length + edit.removed.length;
+            return `${(count === 1 && edit.put[0]?.title) || counted(count, 'task')} changed`;
+        }
+    }
+}
+
+function pictureFor(edit: DayEdit): string {
+    if ('activity' in edit) return edit.activity.imageUri;
+    if (edit.kind === 'restore') return edit.target.imageUri;
+    return changePictures[edit.kind === 'byHand' ? 'replace' : edit.kind];
+}
+
+export function noteOf({ id, made, edit, reason }: DayChange): ChangeNote {
+    return { id, made, reason, text: describeEdit(edit), imageUri: pictureFor(edit) };
+}

@@ -1,0 +1,104 @@
+import { describeAbsence } from '../../domain/day/absence';
+import { describeEdit } from '../../domain/day/describe';
+import { problemWithAbsence, problemWithEdit } from '../../domain/day/problems';
+import { counted, tidyText } from '../../domain/text/words';
+import { ofStudent } from '../../storage/collections';
+import { transact } from '../../storage/current';
+import type { Absence, DayEdit } from '../../types/day';
+import type { Draft, Saved } from '../../types/store';
+import type { LocalDate } from '../../types/time';
+import { readDayNames } from '../calendar/read';
+import { readTemplate } from '../plan/read';
+import { readStudents, requireStudent } from '../students/read';
+import { addChange, storeDay } from './pin';
+import { readDayRecord } from './read';
+
+/** What staff ask for. A template is named by its number, since each student has their own. */
+export type Wish =
+    | DayEdit
+    | { kind: 'useTemplate'; dayNumber: number | null }
+    | { kind: 'backToUsual' }
+    | ({ kind: 'absent' } & Omit<Absence, 'id' | 'from'>);
+
+export type ChangeRequest = { date: LocalDate; studentIds: readonly string[]; wish: Wish; reason?: string };
+
+/** `studentIds` are those whom the change reached. */
+export type ChangeResult = { id: string; studentIds: string[]; text: string };
+
+/** Changes one student's day. Returns the change in words, or nothing if it has no hold on that day. */
+function changeOne(db: Draft, id: string, studentId: string, request: ChangeRequest): string | undefined {
+    const { date, wish } = request;
+    requireStudent(db, studentId);
+    if (wish.kind === 'absent') {
+        const absence = { id, from: date, to: wish.to, fromTime: wish.fromTime, toTime: wish.toTime };
+        const problem = problemWithAbsence(absence);
+        if (problem) throw new Error(problem);
+        db.put(ofStudent('absences', studentId), absence);
+        return describeAbsence(absence);
+    }
+    if (wish.kind === 'backToUsual') {
+        const record = readDayRecord(db, studentId, date);
+        if (!record.changes.length) return undefined;
+        storeDay(db, studentId, { ...record, changes: [] });
+        return 'Back to usual';
+    }
+    const edit: DayEdit =
+        wish.kind === 'useTemplate'
+            ? {
+                  kind: 'useDay',
+                  name: readDayNames(db, studentId, date)[(wish.dayNumber ?? 0) - 1] ?? 'Every day',
+                  tasks: readTemplate(db, studentId, wish.dayNumber, date),
+              }
+            : wish;
+    const problem = problemWithEdit(edit, date, db.now.date);
+    if (problem) throw new Error(problem);
+    const reason = tidyText(request.reason ?? '') || undefined;
+    return addChange(db, studentId, date, { id, edit, reason }) ? describeEdit(edit) : undefined;
+}
+
+/** Writes a change into a draft, which a preview reads and `applyChange` saves. */
+export function draftChange(db: Draft, request: ChangeRequest): ChangeResult {
+    if (!request.studentIds.length) throw new Error('Choose at least one student.');
+    const id = db.newId();
+    const texts = new Map(
+        [...new Set(request.studentIds)].map((who) => [who, changeOne(db, id, who, request)]),
+    );
+    const studentIds = [...texts.keys()].filter((who) => texts.get(who));
+    const [first] = studentIds;
+    if (!first) throw new Error('This would change nothing for the chosen students.');
+    const { wish } = request;
+    if ('activity' in wish) {
+        db.put('recentActivities', { id: wish.activity.id, activity: wish.activity, usedAt: db.now.at });
+    }
+    const whom =
+        studentIds.length === 1 ? requireStudent(db, first).name : counted(studentIds.length, 'student');
+    return { id, studentIds, text: `${texts.get(first)} for ${whom}` };
+}
+
+/** Takes back a change or an absence for everyone that it reached. Marks made since are kept. */
+export async function undoChange(date: LocalDate, changeId: string, onlyFor?: string): Promise<Saved> {
+    return transact((db) => {
+        for (const { id: studentId } of readStudents(db)) {
+            if (onlyFor && onlyFor !== studentId) continue;
+            const absences = ofStudent('absences', studentId);
+            if (db.get(absences, changeId)) db.delete(absences, changeId);
+            const record = readDayRecord(db, studentId, date);
+            const changes = record.changes.filter(({ id }) => id !== changeId);
+            if (changes.length < record.changes.length) storeDay(db, studentId, { ...record, changes });
+        }
+    });
+}
+
+/** Saves a change for all of its students, or for none. */
+export async function applyChange(request: ChangeRequest): Promise<Saved<ChangeResult>> {
+    const saved = await transact((db) => draftChange(db, request));
+    if (request.wish.kind === 'backToUsual') return saved;
+    return { value: saved.value, undo: async () => void (await undoChange(request.date, saved.value.id)) };
+}
+
+export async function markAbsent(
+    studentIds: readonly string[],
+    { from, ...rest }: Omit<Absence, 'id'>,
+): Promise<Saved<ChangeResult>> {
+    return applyChange({ date: from, studentIds, wish: { kind: 'absent', ...rest } });
+}
