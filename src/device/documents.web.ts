@@ -1,0 +1,13 @@
+import type { PickedDocument } from '../types/device';
+import { chooseFile } from './choose-file.web';
+
+export async function pickDocument(): Promise<PickedDocument | undefined> {
+    const file = await chooseFile();
+    if (!file) return undefined;
+    return {
+        name: file.name,
+        size: file.size,
+        text: () => file.text(),
+        bytes: async () => new Uint8Array(await file.arrayBuffer()),
+    };
+}

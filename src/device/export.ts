@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { pdfFileName, safeFileName } from '../domain/print/html';
+import { pageMargin, paperSizes } from '../domain/print/paper';
+import type { Paper, SharedFile } from '../types/device';
+import { whileOutside } from './outside';
+import { writeWholeFile } from './write-file';
+
+const exportsFolder = 'Exports';
+/** Ours, then those in which Expo's libraries leave copies. */
+const cacheFolders = [exportsFolder, 'Print', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
+/** Opens the share sheet. It also resolves when the user cancels, so never report the file as saved. */
+export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+    const file = new File(Paths.cache, exportsFolder, safeFileName(name));
+    await writeWholeFile(file, content);
+    await whileOutside(() => shareAsync(file.uri, { mimeType, dialogTitle: name }));
+}
+
+/** Makes a PDF and opens the share sheet, from which it can be printed, saved or sent. */
+export async function printHtml(html: string, fileName: string, paper: Paper): Promise<void> {
+    const margins = { top: pageMargin, right: pageMargin, bottom: pageMargin, left: pageMargin };
+    const printed = new File((await printToFileAsync({ html, ...paperSizes[paper], margins })).uri);
+    const content = await printed.bytes();
+    printed.delete();
+    await shareFile({ name: pdfFileName(fileName), mimeType: 'application/pdf', content });
+}
+
+/** Removes every export and every copy that a picker left. */
+export function clearCachedFiles(): void {
+    for (const name of cacheFolders) {
+        const folder = new Directory(Paths.cache, name);
+        if (folder.exists) for (const entry of folder.list()) entry.delete();
+    }
+}

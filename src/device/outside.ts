@@ -1,0 +1,23 @@
+// Android can deliver a picker's result just before it reports that the app is in front again.
+const returnMs = 1000;
+// A picker left open must not keep Caregiver Mode unlocked for good.
+const longestMs = 5 * 60_000;
+
+const visits = new Set<{ until: number }>();
+
+/** Runs a job that covers the app with a system screen: a picker, a share sheet, a print dialog. */
+export async function whileOutside<T>(job: () => Promise<T>): Promise<T> {
+    const visit = { until: Date.now() + longestMs };
+    visits.add(visit);
+    try {
+        return await job();
+    } finally {
+        visit.until = Math.min(visit.until, Date.now() + returnMs);
+    }
+}
+
+/** Whether the app is in the background only because it opened a system screen itself. */
+export function isOutside(): boolean {
+    for (const visit of visits) if (visit.until <= Date.now()) visits.delete(visit);
+    return visits.size > 0;
+}

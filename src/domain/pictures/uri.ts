@@ -1,0 +1,32 @@
+import type { PictureRef } from '../../types/pictures';
+
+/** The picture of a vocabulary word: "Circle time" gives `symbol:circle-time`. */
+export function symbolUri(label: string): string {
+    return `symbol:${label.toLowerCase().replaceAll("'", '').replaceAll(' ', '-')}`;
+}
+
+export function photoUri(name: string): string {
+    return `photo:${name}`;
+}
+
+/** A name with no folder in it, so that it cannot lead out of the photos' own. */
+export function isPhotoName(name: string): boolean {
+    return /^\w[\w.-]{0,99}$/.test(name);
+}
+
+export function parsePicture(uri: string | undefined): PictureRef | undefined {
+    const [, kind, name] = /^(symbol|emoji|photo):(.+)$/.exec(uri ?? '') ?? [];
+    if (!name || (kind === 'photo' && !isPhotoName(name))) return undefined;
+    return { kind: kind as PictureRef['kind'], name };
+}
+
+export function photoMimeType(name: string): string {
+    return name.endsWith('.png') ? 'image/png' : 'image/jpeg';
+}
+
+/** The file name of every photo that a record refers to, at any depth. */
+export function photosIn(value: unknown): string[] {
+    if (typeof value === 'object' && value !== null) return Object.values(value).flatMap(photosIn);
+    const picture = typeof value === 'string' && value.startsWith('photo:') ? parsePicture(value) : undefined;
+    return picture ? [picture.name] : [];
+}

@@ -1,0 +1,19 @@
+export type Paper = 'letter' | 'a4';
+
+export type SharedFile = { name: string; mimeType: string; content: string | Uint8Array };
+
+export type PickedDocument = {
+    name: string;
+    size: number;
+    text(): Promise<string>;
+    bytes(): Promise<Uint8Array>;
+};
+
+export type Voice = { id: string; name: string; language: string };
+
+export type Speaker = {
+    /** Cuts off earlier speech. It resolves false when the text could not be said aloud. */
+    speak(text: string, rate: number, voice?: string): Promise<boolean>;
+    /** The voices that work without a network. */
+    voices(): Promise<Voice[]>;
+};
