@@ -205,5 +205,4 @@ export type ReportRecords = {
 export type ReportRoutes = {
     Reports: undefined;
     ReportDay: { studentId: string; date: LocalDate };
-    ReportRange: undefined;
 };

@@ -1,8 +1,8 @@
-import type { MoodSummary, ReportDay } from '../../types/reports';
+import type { MoodSummary, Period, ReportDay, Tally } from '../../types/reports';
 import { counted } from '../text/words';
-import { formatShortWeekday } from '../time/format';
+import { formatMonthDay, formatShortWeekday } from '../time/format';
 import type { Bar, Series } from './chart';
-import { DASH, dayDetails, formatPercent } from './wording';
+import { DASH, dayDetails, formatPercent, formatTally } from './wording';
 
 function countBar(day: ReportDay, count: number, captions: string[]): Bar {
     const blank = count === 0 && (day.status === 'future' || day.status === 'notEnrolled');
@@ -54,6 +54,42 @@ export function moodSeries({ counts }: MoodSummary): Series {
             value: count,
             valueText: `${count}`,
             captions: [],
+        })),
+    };
+}
+
+function weekBar({ range }: Period): Pick<Bar, 'key' | 'label'> {
+    return { key: range.from, label: formatMonthDay(range.from) };
+}
+
+export function weeklyTallySeries(
+    title: string,
+    weeks: readonly Period[],
+    tallyIn: (week: Period) => Tally,
+): Series {
+    return {
+        title,
+        max: 100,
+        bars: weeks.map((week) => {
+            const tally = tallyIn(week);
+            const captions = tally.expected ? [formatTally(tally)] : [];
+            return { ...weekBar(week), value: tally.percent, valueText: formatPercent(tally), captions };
+        }),
+    };
+}
+
+export function weeklyCountSeries(
+    title: string,
+    weeks: readonly Period[],
+    countIn: (week: Period) => number,
+): Series {
+    return {
+        title,
+        bars: weeks.map((week) => ({
+            ...weekBar(week),
+            value: countIn(week),
+            valueText: `${countIn(week)}`,
+            captions: [counted(week.coverage.present, 'day')],
         })),
     };
 }

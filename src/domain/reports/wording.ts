@@ -63,6 +63,10 @@ export function formatShare(tally: Tally): string {
     return tally.percent === null ? DASH : `${formatTally(tally)} (${formatPercent(tally)})`;
 }
 
+export function percentWords(part: number, whole: number): string {
+    return `${part} of ${whole} (${percentOf(part, whole)}%)`;
+}
+
 /** What stands under a day's percentage: ["9 of 11", "1 excused", "So far"], or why there is none. */
 export function dayDetails({ status, tally }: ReportDay): string[] {
     if (tally.percent === null) return [STATUS_WORDS[status]];
@@ -103,7 +107,7 @@ export function formatHelp({ help, tally }: Period): string {
     if (help.recorded === 0) return 'No help levels were recorded.';
     const unknown = tally.done - help.recorded;
     return (
-        `Done independently: ${help.independent} of ${help.recorded} (${percentOf(help.independent, help.recorded)}%) ` +
+        `Done independently: ${percentWords(help.independent, help.recorded)} ` +
         `where help was recorded.${unknown ? ` Not recorded for ${counted(unknown, 'task')}.` : ''}`
     );
 }
