@@ -4,7 +4,7 @@ import type { LocalDate } from '../types/time';
 import { noteActivity } from './activity';
 import { clearDrafts } from './drafts';
 import { clearNotice } from './notice';
-import { setPreferences } from './preferences';
+import { setPreferences, usePreferences } from './preferences';
 
 type Session = {
     unlocked: boolean;
@@ -16,7 +16,15 @@ type Session = {
     selectedStudentId?: string;
 };
 
-export const useSession = create<Session>(() => ({ unlocked: false, interrupted: false }));
+export const useSession = create<Session>(() => ({
+    unlocked: false,
+    interrupted: false,
+    activeStudentId: usePreferences.getState().pinnedStudentId,
+}));
+
+usePreferences.subscribe(({ pinnedStudentId }, before) => {
+    if (pinnedStudentId !== before.pinnedStudentId) setActiveStudent(pinnedStudentId);
+});
 
 export function setActiveStudent(activeStudentId: string | undefined): void {
     useSession.setState({ activeStudentId });
@@ -54,4 +62,10 @@ export function interruptCaregiverMode(): void {
 export async function startHandOver(studentId: string, monday: LocalDate): Promise<void> {
     await setPreferences({ handOver: { studentId, monday } });
     leaveCaregiverMode();
+}
+
+/** The right PIN also ends a hand-over. */
+export async function passGate(): Promise<void> {
+    enterCaregiverMode();
+    if (usePreferences.getState().handOver) await setPreferences({ handOver: undefined });
 }

@@ -1,0 +1,40 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { useForm } from '@/hooks/useForm';
+import { pinSchema, type PinForm } from '@/src/domain/gate/schema';
+import { setPin } from '@/src/services/gate/pin';
+import { setDraft } from '@/src/state/drafts';
+
+import Button from '../controls/Button';
+import TextField from '../controls/TextField';
+import Stack from '../layout/Stack';
+
+type Props = { question?: string; done?: string; onSaved: () => void };
+
+const DRAFT = 'pin';
+const secret = { secureTextEntry: true, inputMode: 'numeric', maxLength: 6 } as const;
+
+export default function NewPinForm({ question = '', done, onSaved }: Props): ReactElement {
+    const form = useForm<PinForm>(DRAFT, { pin: '', again: '', question, answer: '' }, pinSchema);
+    // Unlike other drafts, a half-typed PIN must not wait for the next person.
+    useEffect(() => () => setDraft(DRAFT, undefined), []);
+
+    async function save(): Promise<void> {
+        if (await form.submit(setPin, done)) onSaved();
+    }
+
+    return (
+        <Stack>
+            <TextField label="New PIN" hint="4 to 6 digits" {...secret} {...form.field('pin')} />
+            <TextField label="PIN again" {...secret} {...form.field('again')} />
+            <TextField
+                label="Reset question"
+                hint="Asked if the PIN is forgotten. Choose one that students cannot answer."
+                placeholder="Where did I first teach?"
+                {...form.field('question')}
+            />
+            <TextField label="Answer" autoCorrect={false} {...form.field('answer')} />
+            <Button title="Save PIN" onPress={save} />
+        </Stack>
+    );
+}

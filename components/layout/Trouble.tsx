@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { colors, spacing } from '@/src/theme';
+
+import AppText from '../controls/AppText';
+import Button from '../controls/Button';
+import Icon from '../controls/Icon';
+import Card from './Card';
+import Narrow from './Narrow';
+
+type Props = { message: string; onRetry: () => void; children?: ReactNode };
+
+/** Stands in for a screen that failed. It needs no records and no navigator. */
+export default function Trouble({ message, onRetry, children }: Props): ReactElement {
+    return (
+        <ScrollView style={styles.ground} contentContainerStyle={styles.content}>
+            <Narrow>
+                <Card
+                    role="alert"
+                    title="This screen needs a grown-up"
+                    action={<Icon name="hand" size={40} />}
+                >
+                    <AppText>Nothing has been changed or deleted.</AppText>
+                    <AppText color="quietInk">{message}</AppText>
+                    <Button large title="Try again" icon="rotate-right" onPress={onRetry} />
+                    {children}
+                </Card>
+            </Narrow>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    ground: { backgroundColor: colors.deepGround },
+    content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+});

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+
+import { deleteStudent } from '@/src/services/students/edit';
+import { perform } from '@/src/state/notice';
+import type { Student } from '@/src/types/students';
+
+import AppText from '../controls/AppText';
+import Button from '../controls/Button';
+import TextField from '../controls/TextField';
+import Dialog from '../layout/Dialog';
+
+type Props = { student: Student; onClose: () => void; onDeleted: () => void };
+
+export default function DeleteStudentDialog({ student, onClose, onDeleted }: Props): ReactElement {
+    const [typed, setTyped] = useState('');
+
+    async function remove(): Promise<void> {
+        if (await perform(deleteStudent(student.id, typed), `${student.name} was deleted`)) onDeleted();
+    }
+
+    return (
+        <Dialog
+            title={`Delete ${student.name}?`}
+            onClose={onClose}
+            footer={<Button kind="danger" title="Delete for good" onPress={remove} />}
+        >
+            <AppText>
+                Their schedules, history, points, contacts and photos go with them. This cannot be undone.
+            </AppText>
+            <TextField
+                label="Type the student’s name to confirm"
+                autoCorrect={false}
+                value={typed}
+                onChange={setTyped}
+            />
+        </Dialog>
+    );
+}

@@ -1,0 +1,17 @@
+import type { CaregiverAuth } from '../../types/students';
+
+export const MAX_TRIES = 5;
+export const LOCK_SECONDS = 60;
+
+type Tries = Pick<CaregiverAuth, 'failedCount' | 'lockedUntil'>;
+
+/** More than a whole lock can remain only if the clock was set back, which must not lengthen it. */
+export function secondsLocked({ lockedUntil }: Tries, at: string): number {
+    const left = lockedUntil ? Math.ceil((Date.parse(lockedUntil) - Date.parse(at)) / 1000) : 0;
+    return left > 0 && left <= LOCK_SECONDS ? left : 0;
+}
+
+export function afterWrongTry({ failedCount }: Tries, at: string): Tries {
+    if (failedCount + 1 < MAX_TRIES) return { failedCount: failedCount + 1, lockedUntil: undefined };
+    return { failedCount: 0, lockedUntil: new Date(Date.parse(at) + LOCK_SECONDS * 1000).toISOString() };
+}
