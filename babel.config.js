@@ -1,7 +1,5 @@
 module.exports = (api) => ({
     presets: ['babel-preset-expo'],
     // Jest runs CommonJS, which has no import().
-    plugins: api.env('test')
-        ? ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs']
-        : [],
+    plugins: api.env('test') ? ['dynamic-import-node'] : [],
 });
