@@ -1,1 +1,2 @@
+export { readCalendarFile } from './file/read';
 export { dayNumberOn } from './rotation';
