@@ -12,7 +12,10 @@ export type PickedDocument = {
 export type Voice = { id: string; name: string; language: string };
 
 export type Speaker = {
-    /** Cuts off earlier speech. It resolves false when the text could not be said aloud. */
+    /**
+     * Cuts off earlier speech. It resolves false when the text should be shown: nothing was said, or the
+     * voice is gone and another stood in. Being cut off by a later call is no failure.
+     */
     speak(text: string, rate: number, voice?: string): Promise<boolean>;
     /** The voices that work without a network. */
     voices(): Promise<Voice[]>;

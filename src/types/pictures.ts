@@ -22,3 +22,8 @@ export type PhotoFiles = {
     remove(name: string): Promise<void>;
     list(): Promise<string[]>;
 };
+
+/** A photo at the size at which it is stored. */
+export type SmallPhoto = { bytes: Uint8Array; extension: 'png' | 'jpg' };
+
+export type PhotoDenial = Extract<PhotoPick, { outcome: 'denied' }>;

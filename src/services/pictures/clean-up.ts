@@ -1,3 +1,4 @@
+import { clearCachedFiles } from '../../device/export';
 import { photoFiles } from '../../device/photo-files';
 import { photosIn } from '../../domain/pictures/uri';
 import { query } from '../../storage/current';
@@ -27,4 +28,9 @@ export async function removeUnusedPhotos(): Promise<void> {
     );
     if (!doubtful.length) return;
     for (const name of await query((db) => unusedBy(db, db.names(), doubtful))) await photoFiles.remove(name);
+}
+
+/** After a deletion that cannot be undone, removes what it left outside the records: photos and exports. */
+export async function removeLeftovers(): Promise<void> {
+    await removeUnusedPhotos().finally(clearCachedFiles);
 }

@@ -1,0 +1,89 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import { usePickablePictures } from '@/hooks/usePickablePictures';
+import { pictureGroups, type PictureGroup } from '@/src/data/picture-groups';
+import { spacing } from '@/src/theme';
+
+import AppText from '../controls/AppText';
+import Pill from '../controls/Pill';
+import TextField from '../controls/TextField';
+import Dialog from '../layout/Dialog';
+import Row from '../layout/Row';
+import PhotoButtons from './PhotoButtons';
+import PictureChoices from './PictureChoices';
+
+type Props = {
+    value?: string;
+    firstGroup?: PictureGroup;
+    onPick: (uri: string) => void;
+    onClose: () => void;
+};
+
+export default function PicturePicker({
+    value,
+    firstGroup = 'School',
+    onPick,
+    onClose,
+}: Props): ReactElement {
+    const { wide, height } = useLayout();
+    const [typed, setTyped] = useState('');
+    const [group, setGroup] = useState(firstGroup);
+    const search = useDeferredValue(typed).trim();
+    const { pictures, loading } = usePickablePictures(search, group);
+
+    const pills = (
+        <Row wrap={wide} role="radiogroup" aria-label="Picture groups" style={!wide && styles.scrolled}>
+            {pictureGroups.map(({ title }) => (
+                <Pill
+                    key={title}
+                    title={title}
+                    selected={!search && title === group}
+                    onPress={() => {
+                        setTyped('');
+                        setGroup(title);
+                    }}
+                />
+            ))}
+        </Row>
+    );
+    return (
+        <Dialog wide title="Choose a picture" onClose={onClose}>
+            <PhotoButtons onPick={onPick} />
+            <TextField
+                label="Search pictures"
+                placeholder="lunch, bus, dog…"
+                value={typed}
+                onChange={setTyped}
+                autoCapitalize="none"
+                autoCorrect={false}
+                maxLength={40}
+                returnKeyType="search"
+            />
+            {wide ? (
+                pills
+            ) : (
+                <ScrollView horizontal keyboardShouldPersistTaps="handled">
+                    {pills}
+                </ScrollView>
+            )}
+            {/* The dialog keeps its height, so that the search field stays put as the results change. */}
+            <View style={[styles.results, { minHeight: height - 340 }]}>
+                <PictureChoices key={search || group} pictures={pictures} value={value} onPick={onPick} />
+                {!pictures.length && (
+                    <AppText color="quietInk" role="status">
+                        {loading
+                            ? 'Loading pictures…'
+                            : `No picture matches “${search}”. Try another word, or use a photo.`}
+                    </AppText>
+                )}
+            </View>
+        </Dialog>
+    );
+}
+
+const styles = StyleSheet.create({
+    scrolled: { maxWidth: 4000 },
+    results: { gap: spacing.md },
+});

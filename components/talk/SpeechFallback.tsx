@@ -1,0 +1,78 @@
+import { useEffect, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '@/hooks/useLayout';
+import { clearUnspoken, useUnspoken } from '@/src/state/speech';
+import { colors, radius, shadow, spacing } from '@/src/theme';
+
+import AppText from '../controls/AppText';
+import Picture from '../pictures/Picture';
+
+const leastMs = 3500;
+const msPerLetter = 60;
+const longText = 40;
+
+/** Shows what could not be spoken, above every screen. Taps pass through it, and it leaves by itself. */
+export default function SpeechFallback(): ReactElement | null {
+    const unspoken = useUnspoken((state) => state.unspoken);
+    const { top } = useSafeAreaInsets();
+    const { wide } = useLayout();
+
+    useEffect(() => {
+        if (!unspoken) return;
+        const timer = setTimeout(clearUnspoken, leastMs + unspoken.text.length * msPerLetter);
+        return () => clearTimeout(timer);
+    }, [unspoken]);
+
+    if (!unspoken) return null;
+    const { text, pictures } = unspoken;
+    return (
+        <View style={[styles.layer, { top }]}>
+            <View role="alert" testID="speech-fallback" style={styles.card}>
+                {pictures.length > 0 && (
+                    <View style={styles.pictures}>
+                        {pictures.map((uri, index) => (
+                            <Picture
+                                key={index}
+                                uri={uri}
+                                size={pictures.length > (wide ? 8 : 4) ? 40 : 64}
+                            />
+                        ))}
+                    </View>
+                )}
+                <AppText variant={!wide && text.length > longText ? 'headline' : 'display'} center>
+                    {text}
+                </AppText>
+                <AppText variant="small" color="quietInk" center>
+                    {Platform.OS === 'android'
+                        ? 'The voice is not working. Restart the app, or check Voice in Settings.'
+                        : 'The voice is not working. Staff can check it in Settings.'}
+                </AppText>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    layer: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        alignItems: 'center',
+        padding: spacing.sm,
+        pointerEvents: 'none',
+    },
+    card: {
+        maxWidth: '100%',
+        gap: spacing.xs,
+        paddingVertical: spacing.md,
+        paddingHorizontal: spacing.xl,
+        borderRadius: radius.large,
+        borderWidth: 3,
+        borderColor: colors.controlBorder,
+        backgroundColor: colors.field,
+        ...shadow.soft,
+    },
+    pictures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+});

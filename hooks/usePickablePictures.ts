@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+
+import { pictureGroups, type PictureGroup } from '@/src/data/picture-groups';
+import { vocabulary } from '@/src/data/vocabulary';
+import { searchPictures } from '@/src/domain/pictures/search';
+import { loadLibrary } from '@/src/services/pictures/drawings';
+import { showError } from '@/src/state/notice';
+import type { Pickable } from '@/src/types/pictures';
+
+type Pickables = { pictures: Pickable[]; loading: boolean };
+
+/** What a search finds in every group, or else one group. The app's own words come first, and at once. */
+export function usePickablePictures(search: string, group: PictureGroup): Pickables {
+    const [library, setLibrary] = useState<Pickable[]>();
+    useEffect(() => {
+        loadLibrary().then(setLibrary, () => {
+            setLibrary([]);
+            showError('Some pictures did not load. Close this and open it again.');
+        });
+    }, []);
+
+    const all = [...vocabulary, ...(library ?? [])];
+    const groups: readonly string[] = pictureGroups.find(({ title }) => title === group)?.groups ?? [];
+    const pictures = search.trim()
+        ? searchPictures(all, search)
+        : all.filter((picture) => groups.includes(picture.group));
+    return { pictures, loading: !library };
+}
