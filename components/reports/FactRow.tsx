@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../controls/AppText';
+import Row from '../layout/Row';
+import Picture from '../pictures/Picture';
+
+type Props = { title: string; value: string; imageUri?: string };
+
+export default function FactRow({ title, value, imageUri }: Props): ReactElement {
+    return (
+        <Row accessible>
+            {!!imageUri && <Picture uri={imageUri} size={32} />}
+            <AppText variant="smallStrong" style={styles.title}>
+                {title}
+            </AppText>
+            <AppText variant="small" color="quietInk" style={styles.value}>
+                {value}
+            </AppText>
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 }, value: { maxWidth: '64%', textAlign: 'right' } });
