@@ -35,4 +35,12 @@ export type CaregiverAuth = {
     lockedUntil?: string;
 };
 
-export type StudentRecords = { students: Student; auth: CaregiverAuth };
+/** The change cards on which a student has tapped OK, on the latest date that had any. */
+export type SeenChanges = { id: 'latest'; date: LocalDate; changeIds: string[] };
+
+export type StudentRecords = {
+    students: Student;
+    auth: CaregiverAuth;
+    /** By student. */
+    seenChanges: SeenChanges;
+};
