@@ -1,8 +1,10 @@
+import { runInThisContext } from 'node:vm';
+
 import { openClassroom } from '../../../testing/classroom';
 import { tasksOf } from '../../../testing/report-source';
 import { timelineOf } from '../../domain/reports/timeline';
 import { formatPointsSum } from '../../domain/reports/wording';
-import { shiftDate } from '../../domain/time/dates';
+import { shiftDate, toDate } from '../../domain/time/dates';
 import { ofStudent } from '../../storage/collections';
 import { query, transact } from '../../storage/current';
 import type { WeekReport } from '../../types/reports';
@@ -43,14 +45,25 @@ async function openAri(monday: string) {
     };
 }
 
+// Jest gives each test a copy of `process`, and only the real one can move the time zone.
+const { env } = runInThisContext('process') as NodeJS.Process;
+const usualZone = env.TZ;
+
+afterEach(() => {
+    if (usualZone === undefined) delete env.TZ;
+    else env.TZ = usualZone;
+});
+
 test.each([
-    ['New Year in week 53', '2026-12-28'],
-    ['New Year in week 1', '2025-12-29'],
-    ['the American spring change', '2027-03-08'],
-    ['the American autumn change', '2027-11-01'],
-    ['the European spring change', '2027-03-22'],
-    ['the European autumn change', '2027-10-25'],
-])('a week runs from Monday 00:00 to Sunday 23:59 across %s', async (_, monday) => {
+    ['New Year in week 53', '2026-12-28', 'Pacific/Auckland', 168],
+    ['New Year in week 1', '2025-12-29', 'America/Los_Angeles', 168],
+    ['the American spring change', '2027-03-08', 'America/New_York', 167],
+    ['the American autumn change', '2027-11-01', 'America/New_York', 169],
+    ['the European spring change', '2027-03-22', 'Europe/London', 167],
+    ['the European autumn change', '2027-10-25', 'Europe/London', 169],
+])('a week runs from Monday 00:00 to Sunday 23:59 across %s', async (_, monday, zone, hours) => {
+    env.TZ = zone;
+    expect(toDate(shiftDate(monday, 7)).getTime() - toDate(monday).getTime()).toBe(hours * 3_600_000);
     const ari = await openAri(monday);
     const [friday, sunday, next] = [shiftDate(monday, 4), shiftDate(monday, 6), shiftDate(monday, 7)];
     for (const [date, time] of [

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+
+import PillGroup from '@/components/controls/PillGroup';
+import EmptyState from '@/components/layout/EmptyState';
+import Row from '@/components/layout/Row';
+import StaffScreen from '@/components/layout/StaffScreen';
+import ClassView from '@/components/reports/ClassView';
+import RangeView from '@/components/reports/RangeView';
+import TeacherView from '@/components/reports/TeacherView';
+import WeekPicker from '@/components/reports/WeekPicker';
+import StudentPills from '@/components/students/StudentPills';
+import { useToday } from '@/hooks/useNow';
+import { useSelectedStudent } from '@/hooks/useSelectedStudent';
+import { lastWeeks } from '@/src/domain/reports/range';
+import { mondayOf, weekOf } from '@/src/domain/time/dates';
+import { formatRange } from '@/src/domain/time/format';
+import { selectStudent } from '@/src/state/session';
+
+const VIEWS = [
+    { value: 'teacher', title: 'Teacher' },
+    { value: 'class', title: 'Class' },
+    { value: 'range', title: 'Progress' },
+] as const;
+
+type ReportView = (typeof VIEWS)[number]['value'];
+
+export default function Reports(): ReactElement {
+    const today = useToday();
+    const student = useSelectedStudent();
+    const [view, setView] = useState<ReportView>('teacher');
+    const [monday, setMonday] = useState(mondayOf(today));
+    const [range, setRange] = useState(lastWeeks(9, today));
+
+    if (!student) {
+        return (
+            <StaffScreen title="Reports">
+                <EmptyState
+                    title="No students yet"
+                    message="Add a student under Students, and their week shows here."
+                />
+            </StaffScreen>
+        );
+    }
+
+    function open(studentId: string): void {
+        selectStudent(studentId);
+        setView('teacher');
+    }
+
+    const weekly = view !== 'range';
+    const who = view === 'class' ? 'Class' : student.name;
+    return (
+        <StaffScreen
+            label={weekly ? 'Weekly report' : 'Progress report'}
+            title={weekly ? `${who} · ${formatRange(weekOf(monday))}` : who}
+        >
+            <Row wrap spread>
+                <PillGroup label="View" hideLabel options={VIEWS} value={view} onChange={setView} />
+                {weekly && (
+                    <Row wrap>
+                        <WeekPicker monday={monday} today={today} onChange={setMonday} />
+                    </Row>
+                )}
+            </Row>
+            {view !== 'class' && <StudentPills />}
+            {view === 'teacher' && <TeacherView studentId={student.id} monday={monday} />}
+            {view === 'class' && <ClassView monday={monday} onOpen={open} />}
+            {view === 'range' && (
+                <RangeView studentId={student.id} range={range} today={today} onChange={setRange} />
+            )}
+        </StaffScreen>
+    );
+}
