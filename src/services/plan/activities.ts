@@ -1,6 +1,8 @@
 import { newActivity, starterActivities } from '../../data/activities';
+import { formOfTask } from '../../domain/plan/forms';
+import { statedMinutes } from '../../domain/plan/times';
 import { nameKey, tidyText } from '../../domain/text/words';
-import type { Activity } from '../../types/plan';
+import type { Activity, TaskForm } from '../../types/plan';
 import type { Draft, Reader } from '../../types/store';
 
 /** The library: the starter set as staff last used it, then their own activities. */
@@ -33,6 +35,23 @@ export function ensureActivity(
         timing: details.timing ?? newActivity.timing,
         steps: details.steps,
         choices: details.choices,
+    };
+    db.put('activities', activity);
+    return activity;
+}
+
+/** The form's activity, which from now on brings what this use gave it. */
+export function rememberActivity(db: Draft, form: TaskForm): Activity {
+    const { imageUri, points, timing, steps, choices } = formOfTask(form);
+    const known = ensureActivity(db, { title: form.title });
+    const activity = {
+        ...known,
+        imageUri,
+        points,
+        timing,
+        steps,
+        choices,
+        minutes: statedMinutes(form) ?? known.minutes,
     };
     db.put('activities', activity);
     return activity;
