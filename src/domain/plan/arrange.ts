@@ -65,3 +65,12 @@ export function withIdsOf(old: readonly Task[], tasks: readonly Task[]): Task[] 
         return match ? { ...task, id: match.id } : task;
     });
 }
+
+/** True unless every list that has tasks holds this activity at this time. */
+export function differsBetween(lists: readonly Task[][], { activityId, startTime }: Task): boolean {
+    return lists.some(
+        (tasks) =>
+            tasks.length > 0 &&
+            !tasks.some((task) => task.activityId === activityId && task.startTime === startTime),
+    );
+}

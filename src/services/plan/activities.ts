@@ -1,7 +1,7 @@
 import { newActivity, starterActivities } from '../../data/activities';
-import { formOfTask } from '../../domain/plan/forms';
+import { activityNamed, formOfTask } from '../../domain/plan/forms';
 import { statedMinutes } from '../../domain/plan/times';
-import { nameKey, tidyText } from '../../domain/text/words';
+import { tidyText } from '../../domain/text/words';
 import type { Activity, TaskForm } from '../../types/plan';
 import type { Draft, Reader } from '../../types/store';
 
@@ -15,8 +15,7 @@ export function readActivities(db: Reader): Activity[] {
 }
 
 export function findActivity(db: Reader, title: string): Activity | undefined {
-    const key = nameKey(title);
-    return readActivities(db).find((activity) => nameKey(activity.title) === key);
+    return activityNamed(readActivities(db), title);
 }
 
 /** The activity with this title. A new title joins the library with the details given. */

@@ -1,14 +1,14 @@
 import { isCancelled } from '../../domain/day/slots';
-import { lastsTo } from '../../domain/plan/dated';
+import { holdsOn, lastsTo } from '../../domain/plan/dated';
 import { shiftDate } from '../../domain/time/dates';
 import { ofStudent } from '../../storage/collections';
 import type { Outcome } from '../../types/day';
-import type { PlanTarget, Task, WeekdayRow } from '../../types/plan';
+import type { FinishRow, PlanTarget, Task, WeekdayRow } from '../../types/plan';
 import type { Reader } from '../../types/store';
 import type { LocalDate } from '../../types/time';
-import { hasMarks, readDay } from '../day/read';
+import { readDay } from '../day/read';
 import { readTemplate } from './read';
-import { firstDateOf } from './write';
+import { firstDateOf, isUnderWay } from './write';
 
 /** A task as an editor lists it. Only today's tasks have a state. */
 export type ListedTask = Task & { state?: 'open' | Outcome; startsTomorrow?: boolean };
@@ -19,7 +19,7 @@ export function readList(db: Reader, target: PlanTarget, today: LocalDate): List
     if (target.todayOnly) return readDay(db, studentId, today).tasks.filter((task) => !isCancelled(task));
     const date = firstDateOf(today, target);
     const tasks = readTemplate(db, studentId, dayNumber, date);
-    if (date !== today || !hasMarks(db, studentId, today)) return tasks;
+    if (!isUnderWay(db, target, today)) return tasks;
     return readTemplate(db, studentId, dayNumber, shiftDate(today, 1)).map((task) =>
         tasks.some(({ id }) => id === task.id) ? task : { ...task, startsTomorrow: true },
     );
@@ -44,4 +44,11 @@ export function readWeekdayTasks(db: Reader, studentId: string, today: LocalDate
     return rows
         .filter((row) => !rows.some((other) => other.task.id === row.task.id && other.from > row.from))
         .sort((a, b) => keyOf(a).localeCompare(keyOf(b)));
+}
+
+export function readEarlyFinishes(db: Reader, studentId: string, today: LocalDate): FinishRow[] {
+    return db
+        .list(ofStudent('earlyFinishes', studentId))
+        .filter((row) => holdsOn(row, today))
+        .sort((a, b) => a.weekday - b.weekday);
 }

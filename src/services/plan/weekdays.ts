@@ -1,10 +1,11 @@
 import { requireValid } from '../../domain/forms/fields';
-import { taskOf } from '../../domain/plan/forms';
+import { lastDateOf } from '../../domain/plan/describe';
+import { blankForm, formOfTask, taskOf } from '../../domain/plan/forms';
 import { earlyFinishSchema, weekdayTaskSchema } from '../../domain/plan/schema';
 import { shiftDate } from '../../domain/time/dates';
 import { ofStudent } from '../../storage/collections';
 import { transact } from '../../storage/current';
-import type { TaskForm } from '../../types/plan';
+import type { TaskForm, WeekdayRow } from '../../types/plan';
 import type { Draft, Saved } from '../../types/store';
 import type { LocalDate, LocalTime } from '../../types/time';
 import { rememberActivity } from './activities';
@@ -19,6 +20,23 @@ export type WeekdayTaskForm = TaskForm & {
 
 /** Without a time, the weekday goes back to its usual length. */
 export type EarlyFinishForm = { studentIds: string[]; weekday: number; time?: LocalTime };
+
+export function weekdayFormOf(
+    studentId: string,
+    row: WeekdayRow | undefined,
+    today: LocalDate,
+): WeekdayTaskForm {
+    const studentIds = [studentId];
+    if (!row) return { ...blankForm('10:00'), studentIds, weekdays: [] };
+    const firstDate = row.from > today ? row.from : undefined;
+    return {
+        ...formOfTask(row.task),
+        studentIds,
+        weekdays: row.weekdays,
+        firstDate,
+        lastDate: lastDateOf(row),
+    };
+}
 
 function endWeekdayTask(db: Draft, studentId: string, taskId: string, date: LocalDate): void {
     endRows(db, ofStudent('weekdayTasks', studentId), date, (row) => row.task.id === taskId);

@@ -3,7 +3,7 @@ import { inTimeOrder } from '../../domain/plan/times';
 import { shiftDate } from '../../domain/time/dates';
 import { ofStudent } from '../../storage/collections';
 import type { Dated, PlanLayers, PlanTarget, Reach, Task } from '../../types/plan';
-import type { Draft, RecordOf } from '../../types/store';
+import type { Draft, Reader, RecordOf } from '../../types/store';
 import type { LocalDate } from '../../types/time';
 import { editDayOnly, readPinnedDates, refreshDay } from '../day/pin';
 import { hasMarks, readDay } from '../day/read';
@@ -18,6 +18,11 @@ export type ListEdit = (tasks: Task[]) => Task[];
 
 export function firstDateOf(today: LocalDate, { from }: Reach): LocalDate {
     return from && from > today ? from : today;
+}
+
+/** True when an edit starts today, and today already has marks. */
+export function isUnderWay(db: Reader, target: PlanTarget, today: LocalDate): boolean {
+    return firstDateOf(today, target) === today && hasMarks(db, target.studentId, today);
 }
 
 /** Runs an edit to one student's plan, then passes it on to the marked or changed dates that it concerns. */
@@ -43,7 +48,7 @@ export function writeTemplate(db: Draft, target: PlanTarget, edit: ListEdit): vo
     const rows = db
         .list(collection)
         .filter((row) => row.dayNumber === dayNumber && lastsTo(row, shiftDate(start, -1)));
-    const underWay = start === db.now.date && !target.addPastTimes && hasMarks(db, studentId, start);
+    const underWay = !target.addPastTimes && isUnderWay(db, target, db.now.date);
 
     const turns = [
         start,
