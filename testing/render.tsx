@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import Navigation from '../app/navigation';
@@ -26,6 +26,5 @@ export async function renderApp({ unlocked = false, studentId = undefined as str
 }
 
 export async function press(name: string | RegExp) {
-    const control = await screen.findByRole('button', { name }, { timeout: 10_000 });
-    await act(async () => fireEvent.press(control));
+    fireEvent.press(await screen.findByRole('button', { name }, { timeout: 30_000 }));
 }

@@ -1,10 +1,3 @@
-import AacManager from '../caregiver/aac-manager';
-import Contacts from '../caregiver/contacts';
-import RewardsManager from '../caregiver/rewards-manager';
 import type { Screens } from './screens';
 
-export const classroomScreens: Screens = {
-    AacManager: () => AacManager,
-    RewardsManager: () => RewardsManager,
-    Contacts: () => Contacts,
-};
+export const classroomScreens: Screens = {};

@@ -1,3 +1,5 @@
+import Dashboard from '../caregiver/dashboard';
+import StudentDayScreen from '../caregiver/student-day';
 import type { Screens } from './screens';
 
-export const dayScreens: Screens = {};
+export const dayScreens: Screens = { Dashboard: () => Dashboard, StudentDay: () => StudentDayScreen };

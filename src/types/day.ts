@@ -26,7 +26,7 @@ export type TaskCompletion = {
 };
 
 /** Whole days, or part of a day where a time is given. */
-export type Absence = DateRange & { id: string; fromTime?: LocalTime; toTime?: LocalTime };
+export type Absence = DateRange & { id: string; fromTime?: LocalTime; toTime?: LocalTime; made?: Moment };
 
 /** How a task differs from the usual day, as the student is shown it. */
 export type TaskChange = {
@@ -88,6 +88,13 @@ export type DayEdit =
     | { kind: 'earlyFinish'; time: LocalTime }
     | { kind: 'useDay'; name: string; tasks: Task[] }
     | { kind: 'byHand'; put: Task[]; removed: string[] };
+
+/** What staff ask for. A template is named by its number, since each student has their own. */
+export type Wish =
+    | DayEdit
+    | { kind: 'useTemplate'; dayNumber: number | null }
+    | { kind: 'backToUsual' }
+    | ({ kind: 'absent' } & Omit<Absence, 'id' | 'from'>);
 
 /** `finished` holds the tasks that were marked when the change was made, which it never touches. */
 export type DayChange = { id: string; made: Moment; edit: DayEdit; reason?: string; finished: string[] };

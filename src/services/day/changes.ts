@@ -4,7 +4,7 @@ import { problemWithAbsence, problemWithEdit } from '../../domain/day/problems';
 import { counted, tidyText } from '../../domain/text/words';
 import { ofStudent } from '../../storage/collections';
 import { transact } from '../../storage/current';
-import type { Absence, DayEdit } from '../../types/day';
+import type { Absence, DayEdit, Wish } from '../../types/day';
 import type { Draft, Saved } from '../../types/store';
 import type { LocalDate } from '../../types/time';
 import { readDayNames } from '../calendar/read';
@@ -12,13 +12,6 @@ import { readTemplate } from '../plan/read';
 import { readStudents, requireStudent } from '../students/read';
 import { addChange, storeDay } from './pin';
 import { readDayRecord } from './read';
-
-/** What staff ask for. A template is named by its number, since each student has their own. */
-export type Wish =
-    | DayEdit
-    | { kind: 'useTemplate'; dayNumber: number | null }
-    | { kind: 'backToUsual' }
-    | ({ kind: 'absent' } & Omit<Absence, 'id' | 'from'>);
 
 export type ChangeRequest = { date: LocalDate; studentIds: readonly string[]; wish: Wish; reason?: string };
 
@@ -33,7 +26,7 @@ function changeOne(db: Draft, id: string, studentId: string, request: ChangeRequ
         const absence = { id, from: date, to: wish.to, fromTime: wish.fromTime, toTime: wish.toTime };
         const problem = problemWithAbsence(absence);
         if (problem) throw new Error(problem);
-        db.put(ofStudent('absences', studentId), absence);
+        db.put(ofStudent('absences', studentId), { ...absence, made: db.now });
         return describeAbsence(absence);
     }
     if (wish.kind === 'backToUsual') {

@@ -1,8 +1,6 @@
 import { newActivity, starterActivities } from '../../data/activities';
-import { activityNamed, formOfTask } from '../../domain/plan/forms';
-import { statedMinutes } from '../../domain/plan/times';
-import { tidyText } from '../../domain/text/words';
-import type { Activity, TaskForm } from '../../types/plan';
+import { nameKey, tidyText } from '../../domain/text/words';
+import type { Activity } from '../../types/plan';
 import type { Draft, Reader } from '../../types/store';
 
 /** The library: the starter set as staff last used it, then their own activities. */
@@ -15,7 +13,8 @@ export function readActivities(db: Reader): Activity[] {
 }
 
 export function findActivity(db: Reader, title: string): Activity | undefined {
-    return activityNamed(readActivities(db), title);
+    const key = nameKey(title);
+    return readActivities(db).find((activity) => nameKey(activity.title) === key);
 }
 
 /** The activity with this title. A new title joins the library with the details given. */
@@ -34,23 +33,6 @@ export function ensureActivity(
         timing: details.timing ?? newActivity.timing,
         steps: details.steps,
         choices: details.choices,
-    };
-    db.put('activities', activity);
-    return activity;
-}
-
-/** The form's activity, which from now on brings what this use gave it. */
-export function rememberActivity(db: Draft, form: TaskForm): Activity {
-    const { imageUri, points, timing, steps, choices } = formOfTask(form);
-    const known = ensureActivity(db, { title: form.title });
-    const activity = {
-        ...known,
-        imageUri,
-        points,
-        timing,
-        steps,
-        choices,
-        minutes: statedMinutes(form) ?? known.minutes,
     };
     db.put('activities', activity);
     return activity;

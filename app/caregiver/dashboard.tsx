@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+
+import ChangeLogCard from '@/components/day/ChangeLogCard';
+import ChangeTiles from '@/components/day/ChangeTiles';
+import ClassroomTiles from '@/components/day/ClassroomTiles';
+import DaySummary from '@/components/day/DaySummary';
+import HelpPrompt from '@/components/day/HelpPrompt';
+import RightNowCard from '@/components/day/RightNowCard';
+import Columns from '@/components/layout/Columns';
+import EmptyState from '@/components/layout/EmptyState';
+import Stack from '@/components/layout/Stack';
+import StaffScreen from '@/components/layout/StaffScreen';
+import { useClassDay } from '@/hooks/useClassDay';
+import { useLayout } from '@/hooks/useLayout';
+import { useToday } from '@/hooks/useNow';
+import { useStaffDone } from '@/hooks/useStaffDone';
+import { useStudents } from '@/hooks/useStudents';
+import { formatShortDate } from '@/src/domain/time/format';
+import type { LocalDate } from '@/src/types/time';
+
+export default function Dashboard(): ReactElement {
+    const today = useToday();
+    const { wide } = useLayout();
+    const [chosen, setChosen] = useState<LocalDate>();
+    const date = chosen ?? today;
+    const standings = useClassDay(date);
+    const { markDone, latest } = useStaffDone();
+    const hasClass = useStudents().length > 0;
+    const changes = hasClass && <ChangeTiles date={date} />;
+    const log = <ChangeLogCard date={date} standings={standings ?? []} />;
+    const theClass = hasClass ? (
+        <RightNowCard standings={standings ?? []} live={date === today} onDone={markDone} />
+    ) : (
+        <EmptyState title="No students yet" message="Open Students to add the first one." />
+    );
+    return (
+        <StaffScreen
+            title={date === today ? 'Today' : formatShortDate(date)}
+            footer={latest && <HelpPrompt latest={latest} />}
+        >
+            <DaySummary
+                date={date}
+                standings={standings ?? []}
+                onDate={(next) => setChosen(next === today ? undefined : next)}
+            />
+            {wide ? (
+                <Columns weights={[6, 5]}>
+                    <Stack>
+                        {theClass}
+                        {log}
+                    </Stack>
+                    <Stack>
+                        {changes}
+                        <ClassroomTiles />
+                    </Stack>
+                </Columns>
+            ) : (
+                <>
+                    {changes}
+                    <ClassroomTiles />
+                    {theClass}
+                    {log}
+                </>
+            )}
+        </StaffScreen>
+    );
+}

@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+
+import Button from '@/components/controls/Button';
+import TextField from '@/components/controls/TextField';
+import Columns from '@/components/layout/Columns';
+import Dialog from '@/components/layout/Dialog';
+import Stack from '@/components/layout/Stack';
+import WhoField from '@/components/students/WhoField';
+import { useClassDay } from '@/hooks/useClassDay';
+import { useNow } from '@/hooks/useNow';
+import { useQuery } from '@/hooks/useQuery';
+import { useSelectedStudent } from '@/hooks/useSelectedStudent';
+import { changeTitles } from '@/src/data/changes';
+import { wishOf, type ChangeForm } from '@/src/domain/day/wish';
+import { counted } from '@/src/domain/text/words';
+import { formatLongDate } from '@/src/domain/time/format';
+import { applyChange } from '@/src/services/day/changes';
+import { readChangePreview } from '@/src/services/day/preview';
+import { offeredFor, usualStudents } from '@/src/services/day/who';
+import { setDraft, useDrafts } from '@/src/state/drafts';
+import { perform } from '@/src/state/notice';
+import type { ChangeKind } from '@/src/types/day';
+import type { LocalDate } from '@/src/types/time';
+
+import ChangeFields from './ChangeFields';
+import PreviewCard from './PreviewCard';
+
+type Props = { kind: ChangeKind; date: LocalDate; studentIds?: readonly string[]; onClose: () => void };
+
+const NOTHING_CHOSEN: ChangeForm = {};
+
+/** Any change to a day: choose, see what it does, and apply it. */
+export default function ChangeDialog({ kind, date, studentIds, onClose }: Props): ReactElement {
+    const now = useNow();
+    const selected = useSelectedStudent();
+    const standings = useClassDay(date) ?? [];
+    const [saving, setSaving] = useState(false);
+    const key = `change/${kind}/${date}`;
+    const form: ChangeForm = useDrafts((drafts) => drafts[key]) ?? NOTHING_CHOSEN;
+    const set = (changes: ChangeForm): void => setDraft(key, { ...form, ...changes });
+
+    const offered = offeredFor(kind, standings, studentIds);
+    const who =
+        form.studentIds ?? usualStudents(kind, form, offered, { given: studentIds, selected: selected?.id });
+    const wish = wishOf(kind, form, date, now);
+    const request = wish && { date, studentIds: who, wish, reason: form.reason };
+    const preview = useQuery((db) => request && readChangePreview(db, request, now));
+    const reached = preview?.students.length ?? 0;
+
+    function close(): void {
+        setDraft(key, undefined);
+        onClose();
+    }
+
+    async function apply(): Promise<void> {
+        if (!request) return;
+        setSaving(true);
+        if (await perform(applyChange(request), ({ value }) => value.text)) close();
+        else setSaving(false);
+    }
+
+    const whoField = (
+        <WhoField
+            everyone={offered.length < standings.length ? 'Everyone here' : 'Everyone'}
+            students={offered.map(({ student }) => student)}
+            value={who}
+            onChange={(chosen) => set({ studentIds: chosen })}
+        />
+    );
+    const days = offered.filter(({ student }) => who.includes(student.id)).map(({ day }) => day);
+    return (
+        <Dialog
+            wide
+            label={date === now.date && kind !== 'absent' ? 'Today only' : formatLongDate(date)}
+            title={changeTitles[kind]}
+            onClose={close}
+            footer={
+                <Button
+                    title={reached ? `Apply to ${counted(reached, 'student')}` : 'Apply'}
+                    disabled={!reached || saving}
+                    onPress={() => void apply()}
+                />
+            }
+        >
+            <Columns weights={[5, 4]}>
+                <Stack gap="lg">
+                    {kind === 'absent' && whoField}
+                    <ChangeFields kind={kind} date={date} days={days} form={form} set={set} />
+                    {kind !== 'absent' && whoField}
+                    {kind !== 'absent' && kind !== 'backToUsual' && (
+                        <TextField
+                            label="Reason (optional)"
+                            hint="Students see and hear this."
+                            maxLength={60}
+                            value={form.reason ?? ''}
+                            onChange={(reason) => set({ reason })}
+                        />
+                    )}
+                </Stack>
+                <PreviewCard preview={preview} />
+            </Columns>
+        </Dialog>
+    );
+}

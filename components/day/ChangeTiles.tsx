@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import Tile from '@/components/controls/Tile';
+import Card from '@/components/layout/Card';
+import Grid from '@/components/layout/Grid';
+import Picture from '@/components/pictures/Picture';
+import { useLayout } from '@/hooks/useLayout';
+import { useToday } from '@/hooks/useNow';
+import { changePictures, changeTitles } from '@/src/data/changes';
+import { spacing } from '@/src/theme';
+import type { ChangeKind } from '@/src/types/day';
+import type { LocalDate } from '@/src/types/time';
+
+import ChangeDialog from './ChangeDialog';
+
+/** With `studentId`, each change starts with that student chosen, and the class's No school is left out. */
+type Props = { date: LocalDate; studentId?: string };
+
+const KINDS = Object.keys(changeTitles) as ChangeKind[];
+
+export default function ChangeTiles({ date, studentId }: Props): ReactElement {
+    const today = useToday();
+    const { width } = useLayout();
+    const [open, setOpen] = useState<ChangeKind | 'noSchool'>();
+    const close = (): void => setOpen(undefined);
+    const kinds = KINDS.filter((kind) => kind !== 'insertNow' || date === today);
+    const tiles = kinds;
+    return (
+        <Card label="Change the day">
+            <Grid columns={width < 380 ? 3 : 4} gap="xs">
+                {tiles.map((kind) => (
+                    <Tile
+                        key={kind}
+                        title={changeTitles[kind]}
+                        picture={<Picture uri={changePictures[kind]} size={40} />}
+                        onPress={() => setOpen(kind)}
+                        style={styles.tile}
+                    />
+                ))}
+            </Grid>
+            {open && open !== 'noSchool' && (
+                <ChangeDialog
+                    kind={open}
+                    date={date}
+                    studentIds={studentId ? [studentId] : undefined}
+                    onClose={close}
+                />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({ tile: { gap: 0, paddingHorizontal: 2, paddingVertical: spacing.xs } });

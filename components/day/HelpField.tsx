@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import PillGroup from '@/components/controls/PillGroup';
+import { helpLevels } from '@/src/data/changes';
+import type { HelpLevel } from '@/src/types/day';
+
+type Props = { label?: string; value?: HelpLevel; onChange: (help: HelpLevel | undefined) => void };
+
+/** Tapping the chosen level again leaves the help unrecorded. */
+export default function HelpField({ label = 'Help (optional)', value, onChange }: Props): ReactElement {
+    return (
+        <PillGroup
+            label={label}
+            options={helpLevels}
+            value={value}
+            onChange={(help) => onChange(help === value ? undefined : help)}
+        />
+    );
+}
