@@ -1,3 +1,4 @@
+import Rotation from '../caregiver/rotation';
 import type { Screens } from './screens';
 
-export const calendarScreens: Screens = {};
+export const calendarScreens: Screens = { Rotation: () => Rotation };

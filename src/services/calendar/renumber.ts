@@ -46,15 +46,13 @@ export function renumber(
     before: Calendar,
     { from, corrected = [], switchToday }: Reach,
 ): Renumbering {
-    const days = db
-        .list('students')
-        .flatMap(({ id }) =>
-            readPinnedDates(db, id, from).map((date) => ({
-                id,
-                date,
-                was: schoolDayIn(db, before, id, date),
-            })),
-        );
+    const days = db.list('students').flatMap(({ id }) =>
+        readPinnedDates(db, id, from).map((date) => ({
+            id,
+            date,
+            was: schoolDayIn(db, before, id, date),
+        })),
+    );
     type Day = (typeof days)[number];
     const isChanged = ({ id, date, was }: Day): boolean => !isSameDay(was, readSchoolDay(db, id, date));
     const isRenumbered = ({ id, date, was }: Day): boolean =>

@@ -1,0 +1,49 @@
+import type { DateMark, RotationConfig, SchoolDay } from '../../types/calendar';
+import type { DateRange, LocalDate } from '../../types/time';
+import { counted, listed } from '../text/words';
+import { formatFullDate, formatRange, formatShortDate, WEEKDAY_NAMES } from '../time/format';
+import { dayName } from './names';
+
+/** What fits in a calendar's cell: "3" for Day 3, "A" for A Day, "Red" for Red. */
+export function shortLabel(label: string): string {
+    return label.replace(/^day\s+|\s+day$/i, '');
+}
+
+export function describeDates(range: DateRange): string {
+    return range.from === range.to ? formatShortDate(range.from) : formatRange(range);
+}
+
+export function describeMark(mark: DateMark, names: readonly string[]): string {
+    if ('dayNumber' in mark) {
+        const name = dayName(names, mark.dayNumber);
+        return mark.kind === 'override' ? `set to ${name}` : `the count continues from ${name}`;
+    }
+    const words = { noCycle: 'school with no number', extra: 'make-up day', usual: 'back to usual' };
+    return mark.kind === 'skipped' || mark.kind === 'lost' ? 'no school' : words[mark.kind];
+}
+
+/** "8 days from Sep 5, 2023, starting on Day C, until Jun 4, 2024." */
+export function describeRotation(rotation: RotationConfig & { dayNames?: string[] }): string {
+    const { dayCount, startDate, startDayNumber = 1, endDate, dayNames, resets = [] } = rotation;
+    const until = endDate ? ` to ${formatFullDate(endDate)}` : '';
+    const restarts = resets.length
+        ? ` The count restarts on ${describeSome(resets.map(({ date }) => date))}.`
+        : '';
+    return (
+        `${counted(dayCount, 'day')}, from ${formatFullDate(startDate)}${until}, ` +
+        `starting on ${dayName(dayNames, startDayNumber)}.${restarts}`
+    );
+}
+
+/** Up to three dates by name, and the rest by count. */
+export function describeSome(dates: readonly LocalDate[]): string {
+    const rest = dates.length > 3 ? [counted(dates.length - 3, 'more date')] : [];
+    return listed([...dates.slice(0, 3).map(formatFullDate), ...rest]);
+}
+
+export const SHORT_WEEKDAYS = WEEKDAY_NAMES.map((name) => name.slice(0, 3));
+
+/** One date of a month's calendar. */
+export type MonthDay = SchoolDay & { date: LocalDate; mark: DateMark['kind'] };
+
+export const isClosure = ({ mark }: MonthDay): boolean => mark === 'skipped' || mark === 'lost';

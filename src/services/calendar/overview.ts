@@ -1,0 +1,71 @@
+import type { MonthDay } from '../../domain/calendar/describe';
+import { markOn } from '../../domain/calendar/marks';
+import type { PrintedMonth } from '../../domain/calendar/print';
+import { nearestRotation, rotationOn } from '../../domain/calendar/school-day';
+import { datesIn, monthOf, monthsIn, shiftDate, shiftMonth } from '../../domain/time/dates';
+import type { Rotation } from '../../types/calendar';
+import type { Reader } from '../../types/store';
+import type { LocalDate } from '../../types/time';
+import { readCalendar, readNextSchoolDate, readSchoolDay } from './read';
+
+export function readMonthDay(db: Reader, studentId: string | undefined, date: LocalDate): MonthDay {
+    const calendar = readCalendar(db);
+    const mark = markOn(rotationOn(calendar, studentId, date) ?? calendar.unnumbered, date);
+    return { ...readSchoolDay(db, studentId, date), date, mark };
+}
+
+export function readMonth(db: Reader, studentId: string | undefined, month: string): MonthDay[] {
+    const dates = datesIn({ from: `${month}-01`, to: shiftDate(`${shiftMonth(month, 1)}-01`, -1) });
+    return dates.map((date) => readMonthDay(db, studentId, date));
+}
+
+/** The student's id if their own rotation runs on the date. Otherwise edits to it belong to the class. */
+export function readOwner(db: Reader, studentId: string | undefined, date: LocalDate): string | undefined {
+    return rotationOn(readCalendar(db), studentId, date)?.studentId;
+}
+
+export function readHasRotation(db: Reader, studentId: string | undefined, date: LocalDate): boolean {
+    return !!rotationOn(readCalendar(db), studentId, date);
+}
+
+export type RotationOverview = {
+    today: MonthDay;
+    next?: MonthDay;
+    /** The class's rotations, or the student's own, oldest first. */
+    rotations: Rotation[];
+    /** The one of them that runs today or starts next. */
+    current?: Rotation;
+};
+
+export function readOverview(db: Reader, studentId: string | undefined, today: LocalDate): RotationOverview {
+    const next = readNextSchoolDate(db, studentId, today);
+    const rotations = db
+        .list('rotations')
+        .filter((rotation) => rotation.studentId === studentId)
+        .sort((a, b) => a.startDate.localeCompare(b.startDate));
+    const nearest = nearestRotation(readCalendar(db), studentId, today);
+    return {
+        today: readMonthDay(db, studentId, today),
+        next: next ? readMonthDay(db, studentId, next) : undefined,
+        rotations,
+        current:
+            rotations.find(({ id }) => id === nearest?.id) ?? rotations.find((one) => one.startDate > today),
+    };
+}
+
+const MOST_MONTHS = 12;
+
+/** One month, or with `restOfYear` every month from it to the last day of school, twelve at most. */
+export function readPrintedMonths(
+    db: Reader,
+    studentId: string | undefined,
+    month: string,
+    restOfYear: boolean,
+): PrintedMonth[] {
+    const from = `${month}-01`;
+    const limit = restOfYear ? shiftMonth(month, MOST_MONTHS - 1) : month;
+    const { endDate = limit } = nearestRotation(readCalendar(db), studentId, from) ?? {};
+    return monthsIn({ from, to: `${limit}-01` })
+        .filter((one) => one === month || one <= monthOf(endDate))
+        .map((one) => ({ month: one, days: readMonth(db, studentId, one) }));
+}
