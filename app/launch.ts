@@ -3,6 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { keepAppOffline } from '@/src/device/offline';
 import { readAuth } from '@/src/services/gate/read';
+import { startBackgroundWork } from '@/src/services/start-up';
 import { readStudents } from '@/src/services/students/read';
 import { loadPreferences } from '@/src/state/preferences';
 import { query } from '@/src/storage/current';
@@ -26,4 +27,5 @@ export async function launch(): Promise<void> {
         }),
     ]);
     keepAppOffline();
+    startBackgroundWork();
 }

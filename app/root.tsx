@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from '@/components/layout/ErrorBoundary';
 import Trouble from '@/components/layout/Trouble';
+import SpeechFallback from '@/components/talk/SpeechFallback';
 import { noteActivity } from '@/src/state/activity';
 import { usePreferences } from '@/src/state/preferences';
 import { colors } from '@/src/theme';
@@ -41,6 +42,7 @@ function Launched(): ReactElement | null {
     return (
         <>
             <Navigation />
+            <SpeechFallback />
             {keepAwake && <KeepAwake />}
         </>
     );

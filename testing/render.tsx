@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import Navigation from '../app/navigation';
+import SpeechFallback from '../components/talk/SpeechFallback';
 import { setPin } from '../src/services/gate/pin';
 import { clearDrafts } from '../src/state/drafts';
 import { clearNotice } from '../src/state/notice';
@@ -21,6 +22,7 @@ export async function renderApp({ unlocked = false, studentId = undefined as str
     return render(
         <SafeAreaProvider>
             <Navigation />
+            <SpeechFallback />
         </SafeAreaProvider>,
     );
 }

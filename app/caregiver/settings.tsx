@@ -4,7 +4,11 @@ import Button from '@/components/controls/Button';
 import Card from '@/components/layout/Card';
 import Columns from '@/components/layout/Columns';
 import StaffScreen from '@/components/layout/StaffScreen';
+import BackupCard from '@/components/settings/BackupCard';
+import CreditsCard from '@/components/settings/CreditsCard';
+import DeleteAllCard from '@/components/settings/DeleteAllCard';
 import DeviceCard from '@/components/settings/DeviceCard';
+import VoiceCard from '@/components/settings/VoiceCard';
 import { useNav } from '@/hooks/useNav';
 
 export default function Settings(): ReactElement {
@@ -13,8 +17,9 @@ export default function Settings(): ReactElement {
         <StaffScreen title="Settings">
             <Columns>
                 <>
+                    <BackupCard />
                     <DeviceCard />
-                    <Card label="Caregiver Mode">
+                    <Card title="PIN">
                         <Button
                             kind="secondary"
                             icon="key"
@@ -22,6 +27,11 @@ export default function Settings(): ReactElement {
                             onPress={() => nav.navigate('ChangePin')}
                         />
                     </Card>
+                </>
+                <>
+                    <VoiceCard />
+                    <CreditsCard />
+                    <DeleteAllCard />
                 </>
             </Columns>
         </StaffScreen>

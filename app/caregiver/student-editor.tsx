@@ -7,6 +7,8 @@ import Card from '@/components/layout/Card';
 import Columns from '@/components/layout/Columns';
 import Narrow from '@/components/layout/Narrow';
 import StaffScreen from '@/components/layout/StaffScreen';
+import PictureField from '@/components/pictures/PictureField';
+import BackupCard from '@/components/settings/BackupCard';
 import DeleteStudentDialog from '@/components/students/DeleteStudentDialog';
 import { useForm } from '@/hooks/useForm';
 import { useNav, useRouteParams } from '@/hooks/useNav';
@@ -50,6 +52,11 @@ export default function StudentEditor(): ReactElement {
                             autoCorrect={false}
                             {...form.field('name')}
                         />
+                        <PictureField
+                            label="Picture"
+                            hint="Students find themselves by it."
+                            {...form.field('avatarUri')}
+                        />
                         <Stepper
                             label="Speech rate"
                             min={0.5}
@@ -59,6 +66,7 @@ export default function StudentEditor(): ReactElement {
                             {...form.field('speechRate')}
                         />
                     </Card>
+                    {!students.length && <BackupCard importOnly onImported={() => nav.goBack()} />}
                 </>
             </Columns>
             {student && <Button kind="danger" title="Delete student" onPress={() => setDeleting(true)} />}

@@ -12,7 +12,7 @@ export default function DeviceCard(): ReactElement {
     const students = useStudents();
     const { pinnedStudentId, keepAwake = false, paper } = usePreferences();
     return (
-        <Card label="This device">
+        <Card title="This device">
             <PillGroup
                 label="Used by"
                 hint="Pinned to one student, the app opens on their Home and never shows the others."

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { removeLeftovers } from '@/src/services/pictures/clean-up';
 import { deleteStudent } from '@/src/services/students/edit';
 import { perform } from '@/src/state/notice';
 import type { Student } from '@/src/types/students';
@@ -15,7 +16,9 @@ export default function DeleteStudentDialog({ student, onClose, onDeleted }: Pro
     const [typed, setTyped] = useState('');
 
     async function remove(): Promise<void> {
-        if (await perform(deleteStudent(student.id, typed), `${student.name} was deleted`)) onDeleted();
+        if (!(await perform(deleteStudent(student.id, typed), `${student.name} was deleted`))) return;
+        onDeleted();
+        await perform(removeLeftovers);
     }
 
     return (
