@@ -1,15 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
 
+const ground = '#061B33';
+
 const config: ExpoConfig = {
     name: 'Visual Schedule AAC',
     slug: 'visual-schedule-aac',
     version: '1.0.0',
     orientation: 'default',
     userInterfaceStyle: 'light',
-    backgroundColor: '#061B33',
+    backgroundColor: ground,
+    icon: './assets/icon/icon.png',
     ios: { bundleIdentifier: 'org.visualscheduleaac.app', supportsTablet: true },
     android: {
         package: 'org.visualscheduleaac.app',
+        adaptiveIcon: { foregroundImage: './assets/icon/adaptive.png', backgroundColor: ground },
         allowBackup: false,
         blockedPermissions: [
             // A development build needs the network to reach Metro.
@@ -18,10 +22,22 @@ const config: ExpoConfig = {
             'android.permission.SYSTEM_ALERT_WINDOW',
         ],
     },
-    web: { output: 'single' },
+    web: { output: 'single', favicon: './assets/icon/favicon.png' },
     plugins: [
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-        ['expo-image-picker', { microphonePermission: false }],
+        [
+            'expo-splash-screen',
+            { image: './assets/icon/splash.png', imageWidth: 180, backgroundColor: ground },
+        ],
+        './plugins/with-private-data',
+        [
+            'expo-image-picker',
+            {
+                cameraPermission: 'Take photos for schedules and talk cards. They stay on this device.',
+                photosPermission: 'Choose photos for schedules and talk cards. They stay on this device.',
+                microphonePermission: false,
+            },
+        ],
         [
             'expo-audio',
             { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
