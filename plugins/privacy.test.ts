@@ -89,7 +89,12 @@ test('ALLOW_METRO lifts the block on the network and nothing else', () => {
                 cpSync(join(root, folder), join(project, folder), { recursive: true });
             }
             symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'));
-            expo(project, ['prebuild', '--no-install', '--template', 'node_modules/expo/template.tgz']);
+            expo(project, [
+                'prebuild',
+                '--no-install',
+                '--template',
+                join(root, 'node_modules/expo/template.tgz'),
+            ]);
 
             const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml');
             expect(rules).toMatch(/<device-transfer>[^]*domain="file" path="\."[^]*<\/device-transfer>/);

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
@@ -37,7 +37,11 @@ jest.mock('expo-image-manipulator', () => {
 
 const picker = jest.mocked(ImagePicker);
 const patient = { timeout: 30_000 };
-const press = async (name: string) => fireEvent.press(await screen.findByLabelText(name, {}, patient));
+
+async function press(name: string) {
+    const control = await screen.findByLabelText(name, {}, patient);
+    await act(async () => fireEvent.press(control));
+}
 
 async function openPicker() {
     const onChange = jest.fn();

@@ -17,7 +17,7 @@ type Emoji = { hexcode: string; group: string; subgroups: string; annotation: st
 
 const openmoji = 'node_modules/openmoji';
 const unsuitableTag =
-    /\b(sex\w*|ass|lmao|lmfao|wtf|weapon|gun|drugs?|death|dead|die|kill\w*|suicide|alcohol|booze|drunk|beer|wine|flirt\w*|kink\w*|stoned|weed|hell|crap|damn)\b/;
+    /\b(sex\w*|ass|lmao|lmfao|wtf|weapon|gun|drugs?|death|dead|die|kill\w*|suicide|alcohol|booze|drunk|beer|wine|flirt\w*|kink\w*|stoned|weed|hell|crap|damn|pissed|bs|fml|af|litaf|lust|crazy|handicap)\b/;
 const groups: Record<string, string> = {
     'smileys-emotion': 'faces',
     'people-body': 'people',

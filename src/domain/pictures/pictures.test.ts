@@ -35,7 +35,7 @@ test.each([
     expect(searchPictures(all, search)[0]?.imageUri).toBe(uri);
 });
 
-test.each(['', '(', '.*', 'zzzz', 'pistol', 'weapon', 'sexy', 'beer', 'cigarette', 'middle finger'])(
+test.each(['', '(', '[a-z]+', 'zzzz', 'pistol', 'weapon', 'sexy', 'beer', 'cigarette', 'middle finger'])(
     'searching for "%s" finds nothing',
     (search) => expect(searchPictures(all, search).map(({ label }) => label)).toEqual([]),
 );
