@@ -74,6 +74,6 @@ export type PlanRoutes = {
     ScheduleBuilder: undefined;
     TaskEditor: { target: PlanTarget; taskId?: string };
     WeekdayTaskEditor: { studentId: string; taskId?: string };
-    EditEverywhere: { activityId: string; from?: LocalDate };
+    EditEverywhere: { activityId: string; task: TaskForm; from?: LocalDate };
     SchedulePreview: undefined;
 };

@@ -1,6 +1,8 @@
 import { newActivity, starterActivities } from '../../data/activities';
-import { nameKey, tidyText } from '../../domain/text/words';
-import type { Activity } from '../../types/plan';
+import { activityNamed, formOfTask } from '../../domain/plan/forms';
+import { statedMinutes } from '../../domain/plan/times';
+import { tidyText } from '../../domain/text/words';
+import type { Activity, TaskForm } from '../../types/plan';
 import type { Draft, Reader } from '../../types/store';
 
 /** The library: the starter set as staff last used it, then their own activities. */
@@ -13,8 +15,7 @@ export function readActivities(db: Reader): Activity[] {
 }
 
 export function findActivity(db: Reader, title: string): Activity | undefined {
-    const key = nameKey(title);
-    return readActivities(db).find((activity) => nameKey(activity.title) === key);
+    return activityNamed(readActivities(db), title);
 }
 
 /** The activity with this title. A new title joins the library with the details given. */
@@ -33,6 +34,23 @@ export function ensureActivity(
         timing: details.timing ?? newActivity.timing,
         steps: details.steps,
         choices: details.choices,
+    };
+    db.put('activities', activity);
+    return activity;
+}
+
+/** The form's activity, which from now on brings what this use gave it. */
+export function rememberActivity(db: Draft, form: TaskForm): Activity {
+    const { imageUri, points, timing, steps, choices } = formOfTask(form);
+    const known = ensureActivity(db, { title: form.title });
+    const activity = {
+        ...known,
+        imageUri,
+        points,
+        timing,
+        steps,
+        choices,
+        minutes: statedMinutes(form) ?? known.minutes,
     };
     db.put('activities', activity);
     return activity;

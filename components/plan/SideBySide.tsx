@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useNav } from '@/hooks/useNav';
+import { useToday } from '@/hooks/useNow';
+import { useQuery } from '@/hooks/useQuery';
+import { differsBetween } from '@/src/domain/plan/arrange';
+import { formatTime } from '@/src/domain/time/format';
+import { readList } from '@/src/services/plan/lists';
+import { colors, radius, spacing } from '@/src/theme';
+import type { PlanTarget } from '@/src/types/plan';
+
+import AppText from '../controls/AppText';
+import Pill from '../controls/Pill';
+import Touchable from '../controls/Touchable';
+import Card from '../layout/Card';
+import Picture from '../pictures/Picture';
+
+type Props = { target: PlanTarget; dayNames: string[]; onOpenDay: (dayNumber: number) => void };
+
+/** Day 1 to N in columns, with the tasks that differ between them picked out. */
+export default function SideBySide({ target, dayNames, onOpenDay }: Props): ReactElement {
+    const nav = useNav();
+    const today = useToday();
+    const targetOf = (index: number): PlanTarget => ({ ...target, todayOnly: false, dayNumber: index + 1 });
+    const lists = useQuery((db) => dayNames.map((_, index) => readList(db, targetOf(index), today))) ?? [];
+    return (
+        <ScrollView>
+            <ScrollView horizontal contentContainerStyle={styles.columns}>
+                {lists.map((tasks, index) => (
+                    <Card key={index} style={styles.column}>
+                        <Pill
+                            title={dayNames[index] ?? ''}
+                            label={`Open ${dayNames[index]}`}
+                            onPress={() => onOpenDay(index + 1)}
+                        />
+                        {!tasks.length && (
+                            <AppText variant="small" color="quietInk" center>
+                                No tasks of its own. Every day runs.
+                            </AppText>
+                        )}
+                        {tasks.map((task) => {
+                            const differs = differsBetween(lists, task);
+                            return (
+                                <Touchable
+                                    key={task.id}
+                                    label={`Edit ${task.title} on ${dayNames[index]}${differs ? ', differs by day' : ''}`}
+                                    onPress={() =>
+                                        nav.navigate('TaskEditor', {
+                                            target: targetOf(index),
+                                            taskId: task.id,
+                                        })
+                                    }
+                                    style={[styles.task, differs && styles.differs]}
+                                >
+                                    <Picture uri={task.imageUri} size={32} />
+                                    <View style={styles.words}>
+                                        <AppText variant="smallStrong" numberOfLines={2}>
+                                            {task.title}
+                                        </AppText>
+                                        <AppText variant="small" color="quietInk">
+                                            {formatTime(task.startTime)}
+                                        </AppText>
+                                    </View>
+                                </Touchable>
+                            );
+                        })}
+                    </Card>
+                ))}
+            </ScrollView>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    columns: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.sm },
+    column: { flexGrow: 1, width: 152, gap: spacing.xs, padding: spacing.sm },
+    task: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.xs,
+        borderRadius: radius.field,
+    },
+    differs: { backgroundColor: colors.infoGround },
+    words: { flex: 1 },
+});

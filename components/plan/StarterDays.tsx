@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { starterDays } from '@/src/data/starter-days';
+import { savedNotice } from '@/src/domain/plan/describe';
+import { counted } from '@/src/domain/text/words';
+import { applyStarterDay } from '@/src/services/plan/copy';
+import { perform } from '@/src/state/notice';
+import type { PlanTarget } from '@/src/types/plan';
+
+import Button from '../controls/Button';
+import EmptyState from '../layout/EmptyState';
+
+type Props = { target: PlanTarget; usesEveryDay: boolean };
+
+/** What an empty list offers. */
+export default function StarterDays({ target, usesEveryDay }: Props): ReactElement {
+    const instead =
+        usesEveryDay && !target.todayOnly ? 'Every day runs on this day until it has tasks of its own. ' : '';
+    return (
+        <EmptyState
+            title="Start this day"
+            message={`${instead}Add a task, or begin with a starter day and make it yours.`}
+        >
+            {(['full', 'half'] as const).map((id) => {
+                const { name, starts } = starterDays[id];
+                return (
+                    <Button
+                        key={id}
+                        kind="secondary"
+                        title={`${name} · ${counted(starts.length, 'task')}`}
+                        onPress={() =>
+                            void perform(
+                                applyStarterDay(target, id),
+                                savedNotice(`Added ${counted(starts.length, 'task')}`),
+                            )
+                        }
+                    />
+                );
+            })}
+        </EmptyState>
+    );
+}

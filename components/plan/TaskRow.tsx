@@ -1,0 +1,117 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeTask } from '@/src/domain/plan/describe';
+import { listed } from '@/src/domain/text/words';
+import type { ListedTask } from '@/src/services/plan/lists';
+import { colors, radius, spacing, target } from '@/src/theme';
+
+import AppText from '../controls/AppText';
+import type { IconName } from '../controls/Icon';
+import IconButton from '../controls/IconButton';
+import Pill from '../controls/Pill';
+import Tag from '../controls/Tag';
+import Touchable from '../controls/Touchable';
+import Row from '../layout/Row';
+import Picture from '../pictures/Picture';
+
+export type RowAction = {
+    title: string;
+    label: string;
+    icon: IconName;
+    onPress: () => void;
+    disabled?: boolean;
+};
+
+type Props = {
+    task: ListedTask;
+    handle: ReactNode;
+    overlaps: string[];
+    actions: RowAction[];
+    /** There is room for the actions beside the title. Otherwise they open below it. */
+    roomy: boolean;
+    open: boolean;
+    onToggle: () => void;
+    onEdit: () => void;
+};
+
+const outcomes = { done: 'Done', skipped: 'Skipped', missed: 'Missed' };
+
+export default function TaskRow({
+    task,
+    handle,
+    overlaps,
+    actions,
+    roomy,
+    open,
+    onToggle,
+    onEdit,
+}: Props): ReactElement {
+    const outcome = task.state && task.state !== 'open' ? task.state : undefined;
+    const words = (
+        <>
+            <Picture uri={task.imageUri} size={44} />
+            <View style={styles.words}>
+                <AppText variant="strong">{task.title}</AppText>
+                <AppText variant="small" color="quietInk">
+                    {describeTask(task)}
+                </AppText>
+                {!outcome && overlaps.length > 0 && <Tag title={`Overlaps ${listed(overlaps)}`} />}
+                {task.startsTomorrow && <Tag tone="info" title="Starts tomorrow" />}
+            </View>
+        </>
+    );
+    if (outcome) {
+        return (
+            <Row style={[styles.row, styles.finished]}>
+                <View style={styles.main}>{words}</View>
+                <Tag tone={outcome === 'done' ? 'good' : 'caution'} title={outcomes[outcome]} />
+            </Row>
+        );
+    }
+    return (
+        <View style={styles.row}>
+            <Row gap="xs">
+                {handle}
+                <Touchable
+                    label={`Edit ${task.title}, ${describeTask(task)}`}
+                    onPress={onEdit}
+                    style={styles.main}
+                >
+                    {words}
+                </Touchable>
+                {roomy ? (
+                    actions.map(({ title, ...action }) => <IconButton key={title} {...action} />)
+                ) : (
+                    <IconButton
+                        icon={open ? 'chevron-up' : 'ellipsis'}
+                        label={`Options for ${task.title}`}
+                        onPress={onToggle}
+                    />
+                )}
+            </Row>
+            {open && !roomy && (
+                <Row wrap style={styles.actions}>
+                    {actions.map(({ title, label, onPress, disabled }) => (
+                        <Pill key={title} title={title} label={label} onPress={onPress} disabled={disabled} />
+                    ))}
+                </Row>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        padding: spacing.sm,
+        paddingLeft: 0,
+        borderRadius: radius.tile,
+        borderWidth: 1,
+        borderColor: colors.cardBorder,
+        backgroundColor: colors.card,
+    },
+    finished: { paddingLeft: target.staff + spacing.xs, backgroundColor: colors.dimmed },
+    main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    words: { flex: 1, alignItems: 'flex-start' },
+    actions: { paddingTop: spacing.sm, paddingLeft: spacing.md },
+});

@@ -1,0 +1,58 @@
+import type { SchoolDay } from '../../types/calendar';
+import type { PlanTarget, Reach } from '../../types/plan';
+import type { Reader } from '../../types/store';
+import type { LocalDate } from '../../types/time';
+import { readDayNames } from '../calendar/read';
+import { readPinnedDates } from '../day/pin';
+import { readDay } from '../day/read';
+import { readList, type ListedTask } from './lists';
+import { firstDateOf } from './write';
+
+/** What staff have picked in the builder. Until they pick a day, it is the one that runs today. */
+export type BuilderChoice = Reach & { dayNumber?: number | null; todayOnly?: boolean };
+
+export type BuilderView = {
+    target: PlanTarget;
+    tasks: ListedTask[];
+    dayNames: string[];
+    school: SchoolDay;
+    /** This rotation day is empty, so Every day runs on it. */
+    usesEveryDay: boolean;
+};
+
+export function readBuilder(
+    db: Reader,
+    studentId: string,
+    choice: BuilderChoice,
+    today: LocalDate,
+): BuilderView {
+    const dayNames = readDayNames(db, studentId, firstDateOf(today, choice));
+    const { school } = readDay(db, studentId, today);
+    const isEmpty = (dayNumber: number | null): boolean =>
+        !readList(db, { studentId, dayNumber, from: choice.from }, today).length;
+    const usesEveryDay = (day: number | null): boolean => day !== null && isEmpty(day) && !isEmpty(null);
+
+    const current = school.dayNumber ?? (dayNames.length ? 1 : null);
+    const wanted = choice.dayNumber !== undefined ? choice.dayNumber : usesEveryDay(current) ? null : current;
+    const dayNumber = wanted !== null && wanted <= dayNames.length ? wanted : null;
+    const target = { ...choice, studentId, dayNumber };
+    return {
+        target,
+        tasks: readList(db, target, today),
+        dayNames,
+        school,
+        usesEveryDay: usesEveryDay(dayNumber),
+    };
+}
+
+/** The dates that an edit could reach on which any of these students already has marks or changes. */
+export function readChangedDates(
+    db: Reader,
+    studentIds: readonly string[],
+    reach: Reach,
+    today: LocalDate,
+): LocalDate[] {
+    return [
+        ...new Set(studentIds.flatMap((id) => readPinnedDates(db, id, firstDateOf(today, reach)))),
+    ].sort();
+}

@@ -1,0 +1,59 @@
+import { requireValid } from '../../domain/forms/fields';
+import { withDuplicate, withMoved } from '../../domain/plan/arrange';
+import { taskOf } from '../../domain/plan/forms';
+import { taskSchema } from '../../domain/plan/schema';
+import { inTimeOrder } from '../../domain/plan/times';
+import { transact } from '../../storage/current';
+import type { PlanTarget, TaskForm } from '../../types/plan';
+import type { Draft, Saved } from '../../types/store';
+import { rememberActivity } from './activities';
+import { readList } from './lists';
+import { editList, type Lapsed } from './write';
+
+function requireOpenTask(db: Draft, target: PlanTarget, taskId: string): void {
+    const task = readList(db, target, db.now.date).find(({ id }) => id === taskId);
+    if (!task) throw new Error('That task is no longer in this schedule.');
+    if (task.state && task.state !== 'open')
+        throw new Error(`${task.title} is finished, so it stays as it is.`);
+}
+
+/** Adds a task, or with `taskId` replaces one. */
+export async function saveTask(target: PlanTarget, form: TaskForm, taskId?: string): Promise<Saved<Lapsed>> {
+    requireValid(taskSchema, form);
+    return transact((db) => {
+        if (taskId) requireOpenTask(db, target, taskId);
+        const activity = rememberActivity(db, form);
+        const id = taskId ?? db.newId();
+        return editList(db, target, (tasks) =>
+            inTimeOrder(
+                taskId
+                    ? tasks.map((task) => (task.id === id ? taskOf(form, id, activity.id, task.order) : task))
+                    : [...tasks, taskOf(form, id, activity.id, tasks.length)],
+            ),
+        );
+    });
+}
+
+export async function deleteTask(target: PlanTarget, taskId: string): Promise<Saved<Lapsed>> {
+    return transact((db) => {
+        requireOpenTask(db, target, taskId);
+        return editList(db, target, (tasks) => tasks.filter(({ id }) => id !== taskId));
+    });
+}
+
+export async function duplicateTask(target: PlanTarget, taskId: string): Promise<Saved<Lapsed>> {
+    return transact((db) => {
+        requireOpenTask(db, target, taskId);
+        const copyId = db.newId();
+        return editList(db, target, (tasks) => withDuplicate(tasks, taskId, copyId));
+    });
+}
+
+/** Puts a task in the place that another has now. */
+export async function moveTask(target: PlanTarget, taskId: string, ontoId: string): Promise<Saved<Lapsed>> {
+    return transact((db) => {
+        requireOpenTask(db, target, taskId);
+        requireOpenTask(db, target, ontoId);
+        return editList(db, target, (tasks) => withMoved(tasks, taskId, ontoId));
+    });
+}

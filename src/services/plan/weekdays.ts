@@ -1,0 +1,87 @@
+import { requireValid } from '../../domain/forms/fields';
+import { lastDateOf } from '../../domain/plan/describe';
+import { blankForm, formOfTask, taskOf } from '../../domain/plan/forms';
+import { earlyFinishSchema, weekdayTaskSchema } from '../../domain/plan/schema';
+import { shiftDate } from '../../domain/time/dates';
+import { ofStudent } from '../../storage/collections';
+import { transact } from '../../storage/current';
+import type { TaskForm, WeekdayRow } from '../../types/plan';
+import type { Draft, Saved } from '../../types/store';
+import type { LocalDate, LocalTime } from '../../types/time';
+import { rememberActivity } from './activities';
+import { editPlan, endRows, firstDateOf, type Lapsed } from './write';
+
+export type WeekdayTaskForm = TaskForm & {
+    studentIds: string[];
+    weekdays: number[];
+    firstDate?: LocalDate;
+    lastDate?: LocalDate;
+};
+
+/** Without a time, the weekday goes back to its usual length. */
+export type EarlyFinishForm = { studentIds: string[]; weekday: number; time?: LocalTime };
+
+export function weekdayFormOf(
+    studentId: string,
+    row: WeekdayRow | undefined,
+    today: LocalDate,
+): WeekdayTaskForm {
+    const studentIds = [studentId];
+    if (!row) return { ...blankForm('10:00'), studentIds, weekdays: [] };
+    const firstDate = row.from > today ? row.from : undefined;
+    return {
+        ...formOfTask(row.task),
+        studentIds,
+        weekdays: row.weekdays,
+        firstDate,
+        lastDate: lastDateOf(row),
+    };
+}
+
+function endWeekdayTask(db: Draft, studentId: string, taskId: string, date: LocalDate): void {
+    endRows(db, ofStudent('weekdayTasks', studentId), date, (row) => row.task.id === taskId);
+}
+
+/** Gives each student the weekday task. With `taskId`, it replaces that one from its first date. */
+export async function saveWeekdayTask(form: WeekdayTaskForm, taskId?: string): Promise<Saved<Lapsed>> {
+    requireValid(weekdayTaskSchema, form);
+    return transact((db) => {
+        const from = firstDateOf(db.now.date, { from: form.firstDate });
+        if (form.lastDate && form.lastDate < from) throw new Error('The last date has already passed.');
+        const until = form.lastDate && shiftDate(form.lastDate, 1);
+        const activity = rememberActivity(db, form);
+        return form.studentIds.flatMap((studentId) =>
+            editPlan(db, studentId, {}, () => {
+                const task = taskOf(form, taskId ?? db.newId(), activity.id);
+                endWeekdayTask(db, studentId, task.id, from);
+                db.put(ofStudent('weekdayTasks', studentId), {
+                    id: db.newId(),
+                    from,
+                    until,
+                    weekdays: [...form.weekdays].sort(),
+                    task,
+                });
+            }),
+        );
+    });
+}
+
+export async function deleteWeekdayTask(studentId: string, taskId: string): Promise<Saved<Lapsed>> {
+    return transact((db) =>
+        editPlan(db, studentId, {}, () => endWeekdayTask(db, studentId, taskId, db.now.date)),
+    );
+}
+
+export async function saveEarlyFinish(form: EarlyFinishForm): Promise<Saved<Lapsed>> {
+    requireValid(earlyFinishSchema, form);
+    const { weekday, time } = form;
+    return transact((db) =>
+        form.studentIds.flatMap((studentId) =>
+            editPlan(db, studentId, {}, () => {
+                const collection = ofStudent('earlyFinishes', studentId);
+                endRows(db, collection, db.now.date, (row) => row.weekday === weekday);
+                if (time) db.put(collection, { id: db.newId(), from: db.now.date, weekday, time });
+            }),
+        ),
+    );
+}
