@@ -1,7 +1,12 @@
 import type { Card } from '../../types/talk';
 
+/** Whether the card is the class's or this student's own, hidden or not. */
+export function isMeantFor(card: Card, studentId: string | undefined): boolean {
+    return !card.studentId || card.studentId === studentId;
+}
+
 export function isSeenBy(card: Card, studentId: string): boolean {
-    return (card.studentId ?? studentId) === studentId && !card.hiddenFor.includes(studentId);
+    return isMeantFor(card, studentId) && !card.hiddenFor.includes(studentId);
 }
 
 /** The cards of one category at their slots, with a gap wherever a slot has none. */

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Icon from '@/components/controls/Icon';
+import Tile from '@/components/controls/Tile';
+import Grid from '@/components/layout/Grid';
+import { useLayout } from '@/hooks/useLayout';
+import { moods } from '@/src/data/moods';
+import { colors, spacing } from '@/src/theme';
+import type { Mood, MoodFace } from '@/src/types/mood';
+
+type Props = { chosen?: Mood; onChoose: (face: MoodFace) => void };
+
+/** Every face has the same color, so that none looks like the right answer. */
+export default function MoodFaces({ chosen, onChoose }: Props): ReactElement {
+    const { wide } = useLayout();
+    const size = wide ? 104 : 60;
+    return (
+        <Grid columns={wide ? 5 : 3} gap="sm">
+            {moods.map((face) => (
+                <Tile
+                    key={face.mood}
+                    large
+                    title={face.mood}
+                    picture={
+                        <View style={styles.face}>
+                            <Icon name={face.icon} size={size} />
+                        </View>
+                    }
+                    onPress={() => onChoose(face)}
+                    style={[styles.tile, face.mood === chosen && styles.chosen]}
+                />
+            ))}
+        </Grid>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { borderWidth: 3 },
+    chosen: { borderColor: colors.ink, backgroundColor: colors.accent },
+    face: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/controls/AppText';
+import Touchable from '@/components/controls/Touchable';
+import Picture from '@/components/pictures/Picture';
+import { colors, radius, spacing } from '@/src/theme';
+import type { Card } from '@/src/types/talk';
+
+type Props = {
+    card: Card;
+    color: string;
+    width: number;
+    height: number;
+    onPress: (card: Card) => void;
+};
+
+const LETTER_WIDTH = 8.5;
+
+export default function BoardCard({ card, color, width, height, onPress }: Props): ReactElement {
+    const long = card.label.length * LETTER_WIDTH > width - spacing.sm;
+    const picture = Math.min(width - spacing.lg, height - (long ? 44 : 32));
+    return (
+        <Touchable
+            label={card.label}
+            onPress={() => onPress(card)}
+            style={[styles.card, { borderColor: color, minHeight: height }]}
+        >
+            <View style={styles.picture}>
+                <Picture uri={card.imageUri} size={picture} />
+            </View>
+            <AppText
+                variant={long ? 'small' : 'smallStrong'}
+                center
+                style={[styles.label, long && styles.long, { backgroundColor: color }]}
+            >
+                {card.label}
+            </AppText>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {
+        flex: 1,
+        overflow: 'hidden',
+        borderWidth: 2,
+        borderRadius: radius.field,
+        backgroundColor: colors.card,
+    },
+    picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+    label: { paddingVertical: 2 },
+    long: { fontSize: 13, lineHeight: 15, letterSpacing: -0.4 },
+});

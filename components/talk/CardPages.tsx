@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/controls/AppText';
+import IconButton from '@/components/controls/IconButton';
+import Row from '@/components/layout/Row';
+import Stack from '@/components/layout/Stack';
+import { useBoardShape } from '@/hooks/useBoardShape';
+import { pagesOf, runsOf } from '@/src/domain/talk/board';
+import { target } from '@/src/theme';
+import type { Card } from '@/src/types/talk';
+import BoardCard from './BoardCard';
+
+type Props = {
+    slots: readonly (Card | undefined)[];
+    color: string;
+    /** Fewer rows than the board has, where the cards share the screen. */
+    rows?: number;
+    onPress: (card: Card) => void;
+};
+
+/** Cards at fixed places, a page at a time. Buttons turn the pages, so nothing needs a swipe. */
+export default function CardPages({ slots, color, rows, onPress }: Props): ReactElement {
+    const shape = useBoardShape();
+    const [turned, setTurned] = useState(0);
+    const pages = pagesOf(slots, shape.columns * (rows ?? shape.rows));
+    const page = Math.min(turned, pages.length - 1);
+    const turn = (by: number): void => setTurned((page + by + pages.length) % pages.length);
+
+    return (
+        <Stack gap="sm">
+            <Stack gap="xs" role="group" aria-label="Cards">
+                {runsOf(pages[page] ?? [], shape.columns).map((row, index) => (
+                    <Row key={index} gap="xs" style={[styles.row, { minHeight: shape.cardHeight }]}>
+                        {row.map((card, place) => (
+                            <View key={card?.id ?? place} style={styles.place}>
+                                {card && (
+                                    <BoardCard
+                                        card={card}
+                                        color={color}
+                                        width={shape.cardWidth}
+                                        height={shape.cardHeight}
+                                        onPress={onPress}
+                                    />
+                                )}
+                            </View>
+                        ))}
+                    </Row>
+                ))}
+            </Stack>
+            {pages.length > 1 && (
+                <Row spread>
+                    <IconButton
+                        icon="arrow-left"
+                        label="Previous page"
+                        size={target.student}
+                        onPress={() => turn(-1)}
+                    />
+                    <AppText variant="strong" aria-live="polite">
+                        Page {page + 1} of {pages.length}
+                    </AppText>
+                    <IconButton
+                        icon="arrow-right"
+                        label="Next page"
+                        size={target.student}
+                        onPress={() => turn(1)}
+                    />
+                </Row>
+            )}
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'stretch' }, place: { flex: 1 } });

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/controls/AppText';
+import IconButton from '@/components/controls/IconButton';
+import Touchable from '@/components/controls/Touchable';
+import Row from '@/components/layout/Row';
+import Picture from '@/components/pictures/Picture';
+import { useBoardShape } from '@/hooks/useBoardShape';
+import { runsOf } from '@/src/domain/talk/board';
+import { colors, radius, target } from '@/src/theme';
+import type { BoardTab } from '@/src/types/talk';
+
+type Props = { tabs: readonly BoardTab[]; openId: string; onOpen: (categoryId: string) => void };
+
+/** The first tab always shows. Where the rest do not fit, a button brings the next few. */
+export default function CategoryTabs({ tabs, openId, onOpen }: Props): ReactElement {
+    const room = Math.max(3, useBoardShape().tabs);
+    const [turned, setTurned] = useState(0);
+    const fits = tabs.length <= room;
+    const runs = fits ? [tabs.slice(1)] : runsOf(tabs.slice(1), room - 2);
+    const shown = [tabs[0], ...(runs[turned % runs.length] ?? [])];
+
+    return (
+        <Row gap="xs">
+            <Row gap="xs" role="tablist" aria-label="Categories" style={{ flex: shown.length }}>
+                {shown.map((tab, place) => {
+                    if (!tab) return <View key={place} style={styles.gap} />;
+                    const { id, name, color } = tab.category;
+                    return (
+                        <Touchable
+                            key={id}
+                            role="tab"
+                            label={name}
+                            aria-selected={id === openId}
+                            onPress={() => onOpen(id)}
+                            style={[styles.tab, { backgroundColor: color }, id === openId && styles.open]}
+                        >
+                            <Picture uri={tab.slots.find(Boolean)?.imageUri} size={34} />
+                            <AppText variant="small" numberOfLines={1} style={styles.name}>
+                                {name}
+                            </AppText>
+                        </Touchable>
+                    );
+                })}
+            </Row>
+            {!fits && (
+                <IconButton
+                    icon="ellipsis"
+                    label="Other categories"
+                    size={target.student}
+                    onPress={() => setTurned(turned + 1)}
+                />
+            )}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    gap: { flex: 1, marginHorizontal: 3 },
+    tab: {
+        flex: 1,
+        minHeight: target.student,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderWidth: 3,
+        borderRadius: radius.field,
+        borderColor: colors.card,
+    },
+    open: { borderColor: colors.ink },
+    name: { maxWidth: '100%' },
+});

@@ -1,0 +1,42 @@
+import { openClassroom } from '../../../testing/classroom';
+import { postPoints } from '../points/ledger';
+import { deleteStudent } from './edit';
+
+async function twoStudents() {
+    const room = openClassroom();
+    const [ari, bo] = [await room.addStudent('Ari'), await room.addStudent('Bo')];
+    await room.repository.transact((db) => {
+        for (const { id } of [ari, bo]) {
+            postPoints(db, id, { delta: 3, reason: 'manual', label: 'Kind', date: db.now.date });
+            db.put('contacts', { id: `c${id}`, studentId: id, name: 'Mum', relation: '', phone: '1' });
+        }
+        db.put('cards', { id: 'k', hiddenFor: [ari.id, bo.id] });
+    });
+    const everything = () =>
+        room.repository.query((db) => JSON.stringify(db.names().map((name) => [name, db.list(name)])));
+    return { room, ari, bo, everything };
+}
+
+test('deleting a student leaves no record or mention of them, and keeps their classmate', async () => {
+    const { room, ari, bo, everything } = await twoStudents();
+    await deleteStudent(ari.id, ' ari ');
+    expect(await everything()).not.toMatch(new RegExp(`Ari|${ari.id}\\b`));
+    expect(await room.repository.get('balances', bo.id)).toMatchObject({ points: 3 });
+    expect(await room.repository.get('cards', 'k')).toMatchObject({ hiddenFor: [bo.id] });
+});
+
+test('the wrong name deletes nothing', async () => {
+    const { ari, everything } = await twoStudents();
+    const before = await everything();
+    await expect(deleteStudent(ari.id, 'Bo')).rejects.toThrow('Type Ari to delete this student.');
+    expect(await everything()).toBe(before);
+});
+
+test.each([
+    ['   ', 'Name is required.'],
+    ['x'.repeat(41), 'Name can have up to 40 characters.'],
+    [' ARI', 'There is already a student named ARI.'],
+])('the name "%s" is refused', async (name, message) => {
+    const { room } = await twoStudents();
+    await expect(room.addStudent(name)).rejects.toThrow(message);
+});
