@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import Navigation from '../app/navigation';
@@ -28,5 +28,6 @@ export async function renderApp({ unlocked = false, studentId = undefined as str
 }
 
 export async function press(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name }, { timeout: 30_000 }));
+    const control = await screen.findByRole('button', { name }, { timeout: 30_000 });
+    await act(async () => fireEvent.press(control));
 }

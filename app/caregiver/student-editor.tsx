@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import ContactList from '@/components/contacts/ContactList';
 import Button from '@/components/controls/Button';
 import Stepper from '@/components/controls/Stepper';
 import TextField from '@/components/controls/TextField';
@@ -66,6 +67,7 @@ export default function StudentEditor(): ReactElement {
                             {...form.field('speechRate')}
                         />
                     </Card>
+                    {student && <ContactList studentId={student.id} />}
                     {!students.length && <BackupCard importOnly onImported={() => nav.goBack()} />}
                 </>
             </Columns>
