@@ -51,7 +51,7 @@ export async function setRotation(page: Page, setup: RotationSetup) {
     await field(page, 'Start date').fill(startDate);
     if (startDayNumber !== 1) await tap(page, `Day ${startDayNumber}`);
     if (endDate) await field(page, 'Last day of school').fill(endDate);
-    await tap(page, 'Save rotation');
+    await tap(page, /^Save (rotation|as a correction)$/);
     await expect(shown(page, 'Rotation saved')).toBeVisible();
     for (const date of skippedDates) {
         await pickDates(page, date);

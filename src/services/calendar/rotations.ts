@@ -12,7 +12,7 @@ import type { Draft } from '../../types/store';
 import type { LocalDate } from '../../types/time';
 import { requireStudent } from '../students/read';
 import { markClassDates } from './dates';
-import { readCalendar, readClassDates, readSchoolDay } from './read';
+import { readCalendar, readClassDates, readClassSince, readSchoolDay } from './read';
 import { renumber, schoolDayIn, type Renumbering } from './renumber';
 
 export type RotationForm = Pick<RotationConfig, 'dayCount' | 'startDate'> &
@@ -35,7 +35,7 @@ export type RotationResult = Renumbering & {
 
 function namesOf(db: Draft, form: RotationForm, old?: Rotation): Pick<Rotation, 'dayNames' | 'formerNames'> {
     const dayNames = (form.dayNames ?? []).slice(0, form.dayCount).map(tidyText);
-    if (!old) return { dayNames };
+    if (!old) return { dayNames, formerNames: [] };
     const { formerNames = [], dayNames: oldNames = [], createdOn = '' } = old;
     const today = db.now.date;
     const renamed = [...dayNames, ...oldNames].some(
@@ -89,11 +89,14 @@ export function putRotation(db: Draft, form: RotationForm, rotationId?: string):
     return rotation;
 }
 
-/** The first day before today that now differs from what it was in the earlier calendar. */
-export function firstPastChange(db: Draft, before: Calendar, studentId?: string): LocalDate | undefined {
-    const [from = db.now.date] = [...before.rotations, ...db.list('rotations')]
-        .map((one) => one.startDate)
-        .sort();
+/** The first past day that now differs from the earlier calendar, since the class or its first rotation began. */
+function firstPastChange(db: Draft, before: Calendar, studentId?: string): LocalDate | undefined {
+    const starts = before.rotations.length ? [...before.rotations, ...db.list('rotations')] : [];
+    const [from = db.now.date] = [
+        db.now.date,
+        readClassSince(db),
+        ...starts.map((one) => one.startDate),
+    ].sort();
     return datesIn({ from, to: shiftDate(db.now.date, -1) }).find(
         (date) => !isSameDay(schoolDayIn(db, before, studentId, date), readSchoolDay(db, studentId, date)),
     );
@@ -103,16 +106,14 @@ export function draftRotation(db: Draft, form: RotationForm, options: RotationOp
     const { correction = false, switchToday = true } = options;
     const before = readCalendar(db);
     const { id } = putRotation(db, form, options.rotationId);
-    const changedFrom = firstPastChange(db, before, form.studentId);
-    const isFirst = before.rotations.every((one) => one.studentId && one.studentId !== form.studentId);
-    const correctsFrom = isFirst ? undefined : changedFrom;
+    const correctsFrom = firstPastChange(db, before, form.studentId);
     if (correctsFrom && !correction) {
         throw new Error(
             `This would change days that have passed, from ${formatFullDate(correctsFrom)}. ` +
                 'Start a new rotation from today, or save it as a correction.',
         );
     }
-    const from = changedFrom ?? db.now.date;
+    const from = correctsFrom ?? db.now.date;
     return { ...renumber(db, before, { from, switchToday }), rotationId: id, correctsFrom };
 }
 

@@ -2,11 +2,11 @@ import type { DateOrder } from '../../../types/calendar';
 import { messageOf } from '../../text/words';
 import { datesIn, daysBetween, shiftDate } from '../../time/dates';
 import { requireRoom } from './limits';
-import { labelIn, type FileEvent } from './meaning';
+import { closureIn, labelIn, type FileEvent } from './meaning';
 import { isWeekday, readTable, type Row, type Table } from './table';
 import { orderOf, resolveDate, type WrittenDate } from './written-dates';
 
-type Columns = Partial<Record<'end' | 'endTime' | 'label' | 'title', number>> & {
+type Columns = Partial<Record<'end' | 'endTime' | 'label' | 'title' | 'isOpen' | 'isClosed', number>> & {
     start: number;
     categories: number[];
     words: number[];
@@ -19,8 +19,12 @@ const HEADINGS = {
     label: /cycle|rotation|letter|^(?:school |schedule )?day(?:[ _]?(?:#|no\.?|number|type))?$|^schedule$/i,
     title: /subject|title|event|summary|name|holiday|occasion/i,
     category: /categor|type|status|kind/i,
+    isOpen: /^(?:school|open|(?:is[ _])?school[ _]day|in[ _]session|students attend)\??$/i,
+    isClosed: /^(?:is[ _])?(?:(?:school[ _])?closed|no[ _]school|day[ _]off|holiday)\??$/i,
 };
-const NOT_WORDS = /^(?:true|false|yes|no|\d\d?:\d\d.*)$/i;
+const YES = /^(?:true|yes|y|x)$/i;
+const NO = /^(?:false|no|n)$/i;
+const NOT_WORDS = /^(?:true|false|yes|no|[ynx]|\d\d?:\d\d.*)$/i;
 const MIDNIGHT = /^(?:12:00(?::00)? ?am|0?0:00(?::00)?)$/i;
 
 function columnsOf({ header, rows }: Table): Columns {
@@ -62,6 +66,8 @@ function columnsOf({ header, rows }: Table): Columns {
         words,
         end: ends.find((column) => isHeaded(column, HEADINGS.end)) ?? (header.length ? undefined : ends[0]),
         endTime: all.find((column) => isHeaded(column, HEADINGS.endTime)),
+        isOpen: all.find((column) => isHeaded(column, HEADINGS.isOpen)),
+        isClosed: all.find((column) => isHeaded(column, HEADINGS.isClosed)),
         title: words.find((column) => column !== label && isHeaded(column, HEADINGS.title)),
         categories: words.filter((column) => isHeaded(column, HEADINGS.category)),
     };
@@ -73,12 +79,15 @@ function datesOf(row: Row, { start, end = -1 }: Columns): WrittenDate[] {
 }
 
 function wordsOf({ cells }: Row, columns: Columns): Pick<FileEvent, 'title' | 'category'> {
-    const { label = -1, title = -1, words, categories } = columns;
+    const { label = -1, title = -1, isOpen = -1, isClosed = -1, words, categories } = columns;
     const others = [title, ...words].filter((column) => column !== label).map((column) => cells[column]);
     const event = others.find(Boolean) ?? '';
     const day = cells[label] ?? '';
+    if (YES.test(cells[isClosed] ?? '') || NO.test(cells[isOpen] ?? '')) {
+        return { title: event || 'No school', category: 'No school' };
+    }
     const category = categories.map((column) => cells[column]).join(' ');
-    if (labelIn(day)) return { title: day, category };
+    if (labelIn(day) && closureIn({ title: event }) !== 'said') return { title: day, category };
     const said = [day.replace(/^[-–—]+$/, ''), event].filter(Boolean).join(' - ');
     // With no headings, any other cell may be the one that says "No school".
     return {

@@ -22,7 +22,7 @@ const SHORT_DAY = anyOf(
 );
 const SAYS_CLOSED = anyOf(
     'no[ -](?:school|classes|class|students?|pupils|instruction)(?! (?:lunch|bus|meal|uniform|breakfast|store|parking)\\w*)',
-    'closed|closures?|non[ -]?(?:student|attendance|instruction\\w*|school|pupil)|(?:student|pupil)[ -]free',
+    'closed|closures?|(?:emergency|school|weather) closing|non[ -]?(?:student|attendance|instruction\\w*|school|pupil)|(?:student|pupil)[ -]free',
     'not in session|do not (?:report|attend)|students? (?:off|holiday)|days? off',
     '(?:schools?|classes) (?:is |are )?(?:cancell?ed|out)',
 );
@@ -48,11 +48,16 @@ const MEANS_CLOSED = anyOf(
     'rosh hashanah?|yom kippur',
 );
 
-function isClosed({ title, category = '', brief }: FileEvent): boolean {
-    if (SHORT_DAY.test(`${title} ${category}`) || ONLY_A_PLACE.test(title)) return false;
-    if (SAYS_CLOSED.test(title) || SAYS_CLOSED.test(category) || /^off$/i.test(title)) return true;
-    if (brief || IN_SESSION.test(title) || A_GATHERING.test(title)) return false;
-    return MEANS_CLOSED.test(title) || MEANS_CLOSED.test(category);
+/** Whether the words say that school is closed, or only suggest it. A day number outweighs a suggestion. */
+export function closureIn({
+    title,
+    category = '',
+    brief,
+}: Omit<FileEvent, 'date'>): 'said' | 'suggested' | undefined {
+    if (SHORT_DAY.test(`${title} ${category}`) || ONLY_A_PLACE.test(title)) return undefined;
+    if (SAYS_CLOSED.test(title) || SAYS_CLOSED.test(category) || /^off$/i.test(title)) return 'said';
+    if (brief || IN_SESSION.test(title) || A_GATHERING.test(title)) return undefined;
+    return MEANS_CLOSED.test(title) || MEANS_CLOSED.test(category) ? 'suggested' : undefined;
 }
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' ');
@@ -125,16 +130,17 @@ function rotationColours(labels: readonly DayLabel[]): string[] {
 export function judgeEvents(events: readonly FileEvent[]): CalendarEntry[] {
     const judged = [...events]
         .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date))
-        .map((event) => ({ ...event, closed: isClosed(event), label: labelIn(event.title) }));
-    const labels = judged.flatMap(({ closed, label }) => (closed ? [] : (label ?? [])));
+        .map((event) => ({ ...event, closure: closureIn(event), label: labelIn(event.title) }));
+    const labels = judged.flatMap(({ closure, label }) => (closure === 'said' ? [] : (label ?? [])));
     const numbers = rotationNumbers(labels);
     const colours = numbers.size > 1 ? [] : rotationColours(labels);
     if (colours.length) numbers.clear();
-    return judged.map(({ date, title, closed, label }): CalendarEntry => {
-        if (closed) return { date, title, kind: 'closed' };
+    return judged.map(({ date, title, closure, label }): CalendarEntry => {
+        if (closure === 'said') return { date, title, kind: 'closed' };
         const dayNumber = numbers.has(label?.dayNumber ?? 0)
             ? label?.dayNumber
             : label && colours.indexOf(colourOf(label)) + 1;
-        return dayNumber ? { date, title, kind: 'rotation', dayNumber } : { date, title, kind: 'other' };
+        if (dayNumber) return { date, title, kind: 'rotation', dayNumber };
+        return { date, title, kind: closure ? 'closed' : 'other' };
     });
 }
