@@ -48,11 +48,11 @@ export default function Reports(): ReactElement {
     }
 
     const weekly = view !== 'range';
-    const who = view === 'class' ? 'Class' : student.name;
+    const who = view === 'class' ? 'Whole class' : student.name;
     return (
         <StaffScreen
-            label={weekly ? 'Weekly report' : 'Progress report'}
-            title={weekly ? `${who} · ${formatRange(weekOf(monday))}` : who}
+            label={weekly ? who : 'Progress report'}
+            title={weekly ? formatRange(weekOf(monday)) : who}
         >
             <Row wrap spread>
                 <PillGroup label="View" hideLabel options={VIEWS} value={view} onChange={setView} />

@@ -75,7 +75,7 @@ export default function ActivityGrid({ report }: Props): ReactElement {
                 ))}
             </Row>
             <AppText variant="small" color="quietInk">
-                {formatHelp(report)}
+                Counts cover finished days. {formatHelp(report)}
             </AppText>
         </Card>
     );

@@ -10,7 +10,7 @@ type Props = { mark: TaskMark };
 
 const icons = {
     done: 'check',
-    helped: 'handshake-angle',
+    helped: 'hand',
     notDone: undefined,
     excused: 'minus',
     open: 'ellipsis',

@@ -78,13 +78,13 @@ export function pointsFacts(points: PointsSummary): string[] {
 }
 
 export function classRowDetail({ tally, coverage, talk, moods, points }: Period): string {
-    return [
-        tally.expected ? `${formatTally(tally)} tasks` : 'No finished days',
-        `present ${coverage.present} of ${counted(coverage.schoolDays, 'day')}`,
+    const tasks = tally.expected ? `${formatTally(tally)} tasks` : 'No finished days';
+    const records = [
         counted(talk.messages, 'message'),
         counted(moods.total, 'check-in'),
         counted(points.earned, 'point'),
-    ].join(' · ');
+    ];
+    return `${tasks} · present ${coverage.present} of ${counted(coverage.schoolDays, 'day')}\n${records.join(' · ')}`;
 }
 
 export function classGaps(rows: readonly ClassRow[]): string {
@@ -105,12 +105,8 @@ export function dayHeadline(day: ReportDay): string {
 }
 
 export function dayTotals({ messages, tapCount, moods, earned }: ReportDay): string {
-    return [
-        counted(messages.length, 'message'),
-        counted(tapCount, 'card tap'),
-        counted(moods.length, 'check-in'),
-        `${counted(earned, 'point')} earned`,
-    ].join(' · ');
+    const talk = `${counted(messages.length, 'message')} · ${counted(tapCount, 'card tap')}`;
+    return `${talk}\n${counted(moods.length, 'check-in')} · ${counted(earned, 'point')} earned`;
 }
 
 /** How a school day without marks stands. Undefined for a day that needs no word from staff. */

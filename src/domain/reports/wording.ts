@@ -97,7 +97,7 @@ export function formatCoverage({ coverage, tally }: Period): string {
     const parts = [
         `Present ${coverage.present} of ${counted(coverage.schoolDays, 'school day')}`,
         `${counted(coverage.counted, 'day')} in the total`,
-        `${counted(tally.excused, 'task')} excused`,
+        tally.excused ? `${counted(tally.excused, 'task')} excused` : '',
         coverage.unsettled ? `${counted(coverage.unsettled, 'day')} with nothing recorded` : '',
     ];
     return parts.filter(Boolean).join(' · ');
