@@ -55,7 +55,7 @@ export default function StudentEditor(): ReactElement {
                         />
                         <PictureField
                             label="Picture"
-                            hint="Students find themselves by it."
+                            hint="Students find themselves by it. Left empty, they get an animal."
                             {...form.field('avatarUri')}
                         />
                         <Stepper

@@ -9,6 +9,8 @@ import Button from '../controls/Button';
 import IconButton from '../controls/IconButton';
 import Row from './Row';
 
+const SHOWN_MS = 8000;
+
 type Props = { inDialog?: boolean };
 
 /** The outcome of the latest action. An error shows in the open dialog if there is one. */
@@ -18,6 +20,10 @@ export default function NoticeBar({ inDialog = false }: Props): ReactElement | n
     );
     useEffect(() => {
         if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
+        // An error or an Undo waits until it is dismissed or replaced.
+        if (!notice || notice.failed || notice.undo) return undefined;
+        const timer = setTimeout(clearNotice, SHOWN_MS);
+        return () => clearTimeout(timer);
     }, [notice]);
     if (!notice) return null;
     const { text, failed, undo } = notice;

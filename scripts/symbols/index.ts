@@ -2,6 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { optimize } from 'svgo';
 
+import { starterAvatars } from '../../src/data/avatars';
 import { symbolUri } from '../../src/domain/pictures/uri';
 
 type Word = {
@@ -60,7 +61,12 @@ function writeVocabulary(): void {
         symbolUri(label),
         drawing(`${source === 'own' ? 'assets/symbols' : openmoji}/${file}`),
     ]);
-    writeMap('drawings', Object.fromEntries(drawings));
+    // These show on the first screen, which must not wait for the library.
+    const avatars = starterAvatars.map((uri) => [
+        uri,
+        drawing(`${openmoji}/color/svg/${uri.split(':')[1]}.svg`),
+    ]);
+    writeMap('drawings', Object.fromEntries([...drawings, ...avatars]));
 }
 
 function writeLibrary(): void {

@@ -40,3 +40,8 @@ test.each([
     const { room } = await twoStudents();
     await expect(room.addStudent(name)).rejects.toThrow(message);
 });
+
+test('students without a picture each get a different one', async () => {
+    const { ari, bo } = await twoStudents();
+    expect([ari.avatarUri, bo.avatarUri]).toEqual(['emoji:1F98A', 'emoji:1F422']);
+});

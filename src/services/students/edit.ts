@@ -1,5 +1,6 @@
 import { defaultSupports } from '../../data/supports';
 import { requireValid } from '../../domain/forms/fields';
+import { freeAvatar } from '../../domain/students/avatar';
 import { studentSchema } from '../../domain/students/schema';
 import { nameKey, tidyText } from '../../domain/text/words';
 import { studentOf } from '../../storage/collections';
@@ -26,7 +27,7 @@ export async function saveStudent(form: StudentForm, studentId?: string): Promis
         const known = studentId
             ? requireStudent(db, studentId)
             : { id: db.newId(), createdAt: db.now.at, createdOn: db.now.date };
-        const { avatarUri, speechRate, supports } = form;
+        const { avatarUri = freeAvatar(db.list('students')), speechRate, supports } = form;
         const student: Student = { ...known, name, avatarUri, speechRate, supports };
         db.put('students', student);
         return student;
