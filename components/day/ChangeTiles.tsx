@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import NoSchoolDialog from '@/components/calendar/NoSchoolDialog';
 import Tile from '@/components/controls/Tile';
 import Card from '@/components/layout/Card';
 import Grid from '@/components/layout/Grid';
@@ -25,20 +26,21 @@ export default function ChangeTiles({ date, studentId }: Props): ReactElement {
     const [open, setOpen] = useState<ChangeKind | 'noSchool'>();
     const close = (): void => setOpen(undefined);
     const kinds = KINDS.filter((kind) => kind !== 'insertNow' || date === today);
-    const tiles = kinds;
+    const tiles = studentId ? kinds : [...kinds, 'noSchool' as const];
     return (
         <Card label="Change the day">
             <Grid columns={width < 380 ? 3 : 4} gap="xs">
                 {tiles.map((kind) => (
                     <Tile
                         key={kind}
-                        title={changeTitles[kind]}
+                        title={kind === 'noSchool' ? 'No school' : changeTitles[kind]}
                         picture={<Picture uri={changePictures[kind]} size={40} />}
                         onPress={() => setOpen(kind)}
                         style={styles.tile}
                     />
                 ))}
             </Grid>
+            {open === 'noSchool' && <NoSchoolDialog date={date} onClose={close} />}
             {open && open !== 'noSchool' && (
                 <ChangeDialog
                     kind={open}

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import SetDayDialog from '@/components/calendar/SetDayDialog';
 import Button from '@/components/controls/Button';
 import Row from '@/components/layout/Row';
 import SummaryCard from '@/components/layout/SummaryCard';
 import { useToday } from '@/hooks/useNow';
 import { useQuery } from '@/hooks/useQuery';
 import { formatLongDate } from '@/src/domain/time/format';
-import { readSchoolDay } from '@/src/services/calendar/read';
+import { readDayNames, readSchoolDay } from '@/src/services/calendar/read';
 import { openDrills, type Standing } from '@/src/services/day/classroom';
 import { markTasks } from '@/src/services/day/marks';
 import { perform } from '@/src/state/notice';
@@ -22,6 +23,7 @@ export default function DaySummary({ date, standings, onDate }: Props): ReactEle
     const [open, setOpen] = useState<'date' | 'number'>();
     const close = (): void => setOpen(undefined);
     const school = useQuery((db) => readSchoolDay(db, undefined, date));
+    const rotates = useQuery((db) => readDayNames(db, undefined, date).length > 0);
     const here = `${standings.filter((standing) => standing.here).length} of ${standings.length} here`;
     const title =
         school?.inSession === false
@@ -43,6 +45,7 @@ export default function DaySummary({ date, standings, onDate }: Props): ReactEle
                         <Button kind="accent" title="Back to today" onPress={() => onDate(today)} />
                     )}
                     <Button kind="secondary" title="Another date" onPress={() => setOpen('date')} />
+                    {rotates && <Button kind="secondary" title="Set day" onPress={() => setOpen('number')} />}
                 </Row>
             }
         >
@@ -57,6 +60,7 @@ export default function DaySummary({ date, standings, onDate }: Props): ReactEle
             {open === 'date' && (
                 <DateDialog title="Another date" date={date} onPick={onDate} onClose={close} />
             )}
+            {open === 'number' && <SetDayDialog date={date} onClose={close} />}
         </SummaryCard>
     );
 }

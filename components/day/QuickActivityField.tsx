@@ -4,6 +4,7 @@ import Field from '@/components/controls/Field';
 import Pill from '@/components/controls/Pill';
 import Row from '@/components/layout/Row';
 import Picture from '@/components/pictures/Picture';
+import ActivityField from '@/components/plan/ActivityField';
 import { useQuery } from '@/hooks/useQuery';
 import { readQuickActivities } from '@/src/services/day/choices';
 import type { Activity } from '@/src/types/plan';
@@ -36,7 +37,9 @@ export default function QuickActivityField({
                         onPress={() => pick(activity)}
                     />
                 ))}
+                <Pill title="Other" selected={searching} onPress={() => setSearching(true)} />
             </Row>
+            {searching && <ActivityField onPick={pick} />}
         </Field>
     );
 }
