@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import AppText from '@/components/controls/AppText';
 import Button from '@/components/controls/Button';
 import TextField from '@/components/controls/TextField';
 import Columns from '@/components/layout/Columns';
@@ -7,6 +9,7 @@ import Dialog from '@/components/layout/Dialog';
 import Stack from '@/components/layout/Stack';
 import WhoField from '@/components/students/WhoField';
 import { useClassDay } from '@/hooks/useClassDay';
+import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { useQuery } from '@/hooks/useQuery';
 import { useSelectedStudent } from '@/hooks/useSelectedStudent';
@@ -32,6 +35,7 @@ const NOTHING_CHOSEN: ChangeForm = {};
 /** Any change to a day: choose, see what it does, and apply it. */
 export default function ChangeDialog({ kind, date, studentIds, onClose }: Props): ReactElement {
     const now = useNow();
+    const { wide } = useLayout();
     const selected = useSelectedStudent();
     const standings = useClassDay(date) ?? [];
     const [saving, setSaving] = useState(false);
@@ -75,11 +79,16 @@ export default function ChangeDialog({ kind, date, studentIds, onClose }: Props)
             title={changeTitles[kind]}
             onClose={close}
             footer={
-                <Button
-                    title={reached ? `Apply to ${counted(reached, 'student')}` : 'Apply'}
-                    disabled={!reached || saving}
-                    onPress={() => void apply()}
-                />
+                <>
+                    <AppText variant="strong" center aria-live="polite">
+                        {preview?.text ?? 'Nothing to apply yet'}
+                    </AppText>
+                    <Button
+                        title={reached ? `Apply to ${counted(reached, 'student')}` : 'Apply'}
+                        disabled={!reached || saving}
+                        onPress={() => void apply()}
+                    />
+                </>
             }
         >
             <Columns weights={[5, 4]}>
@@ -97,8 +106,13 @@ export default function ChangeDialog({ kind, date, studentIds, onClose }: Props)
                         />
                     )}
                 </Stack>
-                <PreviewCard preview={preview} />
+                <View style={wide && styles.preview}>
+                    <PreviewCard preview={preview} />
+                </View>
             </Columns>
         </Dialog>
     );
 }
+
+// Room is kept for the preview, so that the choices do not move when it appears.
+const styles = StyleSheet.create({ preview: { minHeight: 540 } });

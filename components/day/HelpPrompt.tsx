@@ -26,18 +26,18 @@ export default function HelpPrompt({ latest }: Props): ReactElement | null {
         return null;
     return (
         <Card style={styles.card}>
-            <View style={styles.field}>
-                <HelpField
-                    label={`Help for ${name} with ${task.title}`}
-                    onChange={(help) => void perform(setHelpLevel([latest], help))}
-                />
+            <HelpField
+                label={`Help for ${name} with ${task.title}`}
+                onChange={(help) => void perform(setHelpLevel([latest], help))}
+            />
+            <View style={styles.close}>
+                <IconButton icon="xmark" label="No help level" onPress={() => setDeclined(latest)} />
             </View>
-            <IconButton icon="xmark" label="No help level" onPress={() => setDeclined(latest)} />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-    field: { flex: 1 },
+    card: { padding: spacing.md, paddingTop: spacing.xxl },
+    close: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

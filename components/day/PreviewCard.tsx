@@ -38,7 +38,6 @@ export default function PreviewCard({ preview }: Props): ReactElement {
     const turn = students.length > 1 && <Pill title="Next student" onPress={() => setTurns(turns + 1)} />;
     return (
         <Card label={`Preview · ${shown.name}`} action={turn}>
-            <AppText variant="strong">{preview?.text}</AppText>
             <Stack gap="sm">
                 {shown.rows.map(({ task, detail, effect = 'Stays' }) => (
                     <ListRow

@@ -3,11 +3,13 @@ import { useState, type ReactElement } from 'react';
 import Field from '@/components/controls/Field';
 import Pill from '@/components/controls/Pill';
 import Row from '@/components/layout/Row';
-import Picture from '@/components/pictures/Picture';
 import ActivityField from '@/components/plan/ActivityField';
 import { useQuery } from '@/hooks/useQuery';
 import { readQuickActivities } from '@/src/services/day/choices';
 import type { Activity } from '@/src/types/plan';
+
+import NewActivityField from './NewActivityField';
+import PillPicture from './PillPicture';
 
 type Props = { label: string; inserting?: boolean; value?: Activity; onChange: (activity: Activity) => void };
 
@@ -32,7 +34,7 @@ export default function QuickActivityField({
                     <Pill
                         key={activity.id}
                         title={activity.title}
-                        leading={<Picture uri={activity.imageUri} size={26} />}
+                        leading={<PillPicture uri={activity.imageUri} />}
                         selected={!searching && activity.id === value?.id}
                         onPress={() => pick(activity)}
                     />
@@ -40,6 +42,7 @@ export default function QuickActivityField({
                 <Pill title="Other" selected={searching} onPress={() => setSearching(true)} />
             </Row>
             {searching && <ActivityField onPick={pick} />}
+            {searching && <NewActivityField onPick={pick} />}
         </Field>
     );
 }

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     },
     main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-    who: { flexBasis: 150, maxWidth: '100%' },
+    who: { flexBasis: 170, maxWidth: '100%' },
     task: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
     words: { flex: 1 },
 });

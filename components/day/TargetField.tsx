@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import Field from '@/components/controls/Field';
 import Pill from '@/components/controls/Pill';
 import Row from '@/components/layout/Row';
-import Picture from '@/components/pictures/Picture';
 import { keyOfTarget, targetOptions } from '@/src/domain/day/targets';
 import type { DayTask, StudentDay, Target } from '@/src/types/day';
+
+import PillPicture from './PillPicture';
 
 type Props = {
     label: string;
@@ -28,7 +29,7 @@ export default function TargetField({ label, days, value, onChange, allows }: Pr
                     <Pill
                         key={key}
                         title={title}
-                        leading={<Picture uri={target.imageUri} size={26} />}
+                        leading={<PillPicture uri={target.imageUri} />}
                         selected={!!value && keyOfTarget(value) === key}
                         onPress={() => onChange(target)}
                     />

@@ -219,3 +219,16 @@ test('a change that fails for one student is saved for none', async () => {
     expect(differences(await day.tasks())).toBe('');
     expect((await backend.names()).filter((name) => name.startsWith('days'))).toEqual([]);
 });
+
+test('a new activity joins the library once, and every student gets the same one', async () => {
+    const day = await openDay();
+    const bo = await day.room.addStudent('Bo');
+    const activity = { ...activityNamed('Art'), id: 'new', title: 'Dentist visit' };
+    await applyChange({ date, studentIds: [day.id, bo.id], wish: { kind: 'add', activity, time: '07:00' } });
+    const library = await day.room.repository.list('activities');
+    const firsts = await query((db) =>
+        [day.id, bo.id].map((id) => readDay(db, id, date).tasks[0].activityId),
+    );
+    expect(library.map(({ title }) => title)).toEqual(['Dentist visit']);
+    expect(firsts).toEqual([library[0].id, library[0].id]);
+});

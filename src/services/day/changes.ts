@@ -8,6 +8,7 @@ import type { Absence, DayEdit, Wish } from '../../types/day';
 import type { Draft, Saved } from '../../types/store';
 import type { LocalDate } from '../../types/time';
 import { readDayNames } from '../calendar/read';
+import { ensureActivity } from '../plan/activities';
 import { readTemplate } from '../plan/read';
 import { readStudents, requireStudent } from '../students/read';
 import { addChange, storeDay } from './pin';
@@ -50,9 +51,13 @@ function changeOne(db: Draft, id: string, studentId: string, request: ChangeRequ
 }
 
 /** Writes a change into a draft, which a preview reads and `applyChange` saves. */
-export function draftChange(db: Draft, request: ChangeRequest): ChangeResult {
-    if (!request.studentIds.length) throw new Error('Choose at least one student.');
+export function draftChange(db: Draft, asked: ChangeRequest): ChangeResult {
+    if (!asked.studentIds.length) throw new Error('Choose at least one student.');
     const id = db.newId();
+    const request =
+        'activity' in asked.wish
+            ? { ...asked, wish: { ...asked.wish, activity: ensureActivity(db, asked.wish.activity) } }
+            : asked;
     const texts = new Map(
         [...new Set(request.studentIds)].map((who) => [who, changeOne(db, id, who, request)]),
     );
