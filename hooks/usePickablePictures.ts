@@ -9,6 +9,8 @@ import type { Pickable } from '@/src/types/pictures';
 
 type Pickables = { pictures: Pickable[]; loading: boolean };
 
+const words = new Set(vocabulary.map(({ label }) => label));
+
 /** What a search finds in every group, or else one group. The app's own words come first, and at once. */
 export function usePickablePictures(search: string, group: PictureGroup): Pickables {
     const [library, setLibrary] = useState<Pickable[]>();
@@ -19,7 +21,7 @@ export function usePickablePictures(search: string, group: PictureGroup): Pickab
         });
     }, []);
 
-    const all = [...vocabulary, ...(library ?? [])];
+    const all = [...vocabulary, ...(library ?? []).filter(({ label }) => !words.has(label))];
     const groups: readonly string[] = pictureGroups.find(({ title }) => title === group)?.groups ?? [];
     const pictures = search.trim()
         ? searchPictures(all, search)

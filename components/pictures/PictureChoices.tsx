@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: 'center',
         paddingVertical: spacing.sm,
-        paddingHorizontal: spacing.xs,
         borderRadius: radius.tile,
         borderWidth: 2,
         borderColor: colors.cardBorder,
