@@ -110,6 +110,8 @@ const shapes: Partial<Record<Kind, Check>> = {
 
 const byKind = new Map(Object.entries(shapes));
 
+export const checkedKinds = [...byKind.keys()];
+
 export const kindOf = (name: CollectionName): string => name.replace(/\/.*/, '');
 
 /** Whether a value has the fields that the collection's records need. It may have more. */
