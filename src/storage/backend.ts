@@ -17,7 +17,7 @@ const DAMAGE = 'DamagedRecords';
 /** The error for a collection that exists but cannot be read. It must never pass for an empty one. */
 export function damageTo(collection: CollectionName): Error {
     const [kind] = collection.split('/');
-    const message = `Some saved records (${kind}) are damaged. In Settings, export what can be read or import a backup.`;
+    const message = `Some saved records (${kind}) are damaged. Staff can export what is readable, or import a backup.`;
     return Object.assign(new Error(message), { name: DAMAGE });
 }
 
