@@ -47,7 +47,7 @@ export async function fillBusyClass(photos: PhotoFiles) {
     await markDates({ from: '2027-01-18', mark: { kind: 'skipped' } });
     for (const studentId of studentIds) await applyStarterDay({ studentId, dayNumber: null }, 'half');
     const swim = { title: 'Swim', imageUri: 'symbol:play', startTime: '10:00', points: 2 };
-    await saveWeekdayTask({ ...swim, timing: 'fixed', studentIds: [zoe], weekdays: [3] });
+    await saveWeekdayTask({ ...swim, endTime: '10:30', timing: 'fixed', studentIds: [zoe], weekdays: [3] });
     await saveEarlyFinish({ studentIds: [zoe], weekday: 5, time: '11:00' });
 
     const activity = (await query(readActivities))[0]!;
