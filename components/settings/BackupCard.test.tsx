@@ -14,7 +14,7 @@ import RescueCard from './RescueCard';
 jest.mock('@/src/device/documents', () => ({ pickDocument: jest.fn() }));
 jest.mock('@/src/device/export', () => ({ shareFile: jest.fn(), clearCachedFiles: jest.fn() }));
 jest.mock('@/src/device/photo-files', () => ({
-    photoFiles: require('@/testing/backup-tools').backupTools().photos,
+    photoFiles: jest.requireActual('@/testing/backup-tools').backupTools().photos,
 }));
 
 const slowly = { timeout: 30_000 };

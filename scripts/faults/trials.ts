@@ -21,7 +21,7 @@ function idle(device: SimulatedDisk, journal: Journal): Promise<void> {
 }
 
 /** Launches, acts and tidies, and says whether the app reported the action as saved. */
-async function use(stage: Stage, device: SimulatedDisk, action?: Action): Promise<[boolean, Journal?]> {
+async function runApp(stage: Stage, device: SimulatedDisk, action?: Action): Promise<[boolean, Journal?]> {
     const journal = await launch(stage.store, device, 'new').catch(() => undefined);
     if (!journal) return [false];
     const saved = await Promise.resolve(action?.(toolsOn(device.disk))).then(
@@ -57,7 +57,7 @@ async function attempt(
 ): Promise<{ loss?: string } | undefined> {
     const device = stage.copyDisk();
     device.failAt(trial.nth, trial.fault);
-    const [saved, running] = await use(stage, device, action);
+    const [saved, running] = await runApp(stage, device, action);
     if (!device.hasFailed()) return undefined;
     const killed = device.isDead();
     const allowed = saved ? [states.after] : killed ? [states.before, states.after] : [states.before];
@@ -68,7 +68,7 @@ async function attempt(
         }
         if (trial.again) {
             device.failAt(trial.again, 'torn');
-            await use(stage, device);
+            await runApp(stage, device);
             device.mend();
         }
         return { loss: await judge(stage, device, allowed) };
@@ -81,7 +81,7 @@ async function attempt(
 export async function failEachOperation(stage: Stage, action: Action, random: () => number): Promise<Count> {
     const device = stage.copyDisk();
     const before = await stateOf(await stage.store(device), device);
-    const [saved] = await use(stage, device, action);
+    const [saved] = await runApp(stage, device, action);
     const after = await stateOf(await stage.store(device), device);
     if (!saved || before === after) throw new Error('The action does nothing, even on a sound disk.');
 

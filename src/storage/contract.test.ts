@@ -1,14 +1,15 @@
 import { openClassroom } from '../../testing/classroom';
 import { simulatedDisk } from '../../testing/simulated-disk';
 import { openDisk as openPhoneDisk } from '../device/disk';
-import { openDisk as openWebDisk } from '../device/disk.web';
 import type { Disk } from '../types/storage';
 import type { Backend } from './backend';
 import { openJournal } from './journal';
 import { memoryBackend } from './memory';
 
 const mockFiles = new Map<string, string>();
-jest.mock('expo-file-system', () => require('../../testing/file-system').fileSystemOver(() => mockFiles));
+jest.mock('expo-file-system', () =>
+    jest.requireActual('../../testing/file-system').fileSystemOver(() => mockFiles),
+);
 jest.mock('idb-keyval', () => ({
     createStore: () => undefined,
     get: async (key: string) => mockFiles.get(key),
@@ -57,7 +58,7 @@ describe.each<[string, () => Promise<Subject>]>([
     ['in memory', async () => inMemory()],
     ['on a simulated disk', async () => onDisk(simulatedDisk().disk)],
     ['on the phone disk', async () => onDisk(await openPhoneDisk())],
-    ['on the web disk', async () => onDisk(await openWebDisk())],
+    ['on the web disk', async () => onDisk(await jest.requireActual('../device/disk.web').openDisk())],
 ])('a repository %s', (_, create) => {
     let subject: Subject;
     const launch = async () => openClassroom('2027-01-04', '08:00', await subject.reopen()).repository;
