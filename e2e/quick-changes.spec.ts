@@ -1,0 +1,160 @@
+import type { Page } from '@playwright/test';
+
+import { writeBackup } from '../src/services/backup/write';
+import { backupTools } from '../testing/backup-tools';
+import { openClassroom } from '../testing/classroom';
+import { FULL_DAY, planDay, type Lesson } from '../testing/school-day';
+import {
+    button,
+    choosePin,
+    expect,
+    field,
+    heading,
+    launch,
+    saveStudent,
+    shown,
+    tap,
+    test,
+    unlock,
+} from './support/app';
+
+const NAMES = ['Ari', 'Bo', 'Cam', 'Dev', 'Eli', 'Fay', 'Gus', 'Hana', 'Maximiliana Featherstonehaugh'];
+const SPEECH: Record<string, string> = { Bo: 'Reading', Eli: 'Math', Hana: 'Writing' };
+const OWN = ['Art', 'PE', 'Library', 'Computer', 'Yoga', 'Drama', 'Cooking', 'Dance', 'Science'];
+
+/** Each student has their own afternoon, and three have Speech therapy at different times. */
+function lessonsOf(name: string): Lesson[] {
+    return FULL_DAY.map(([title, time]) => [
+        title === SPEECH[name] ? 'Speech therapy' : title === 'Science' ? OWN[NAMES.indexOf(name)] : title,
+        time,
+    ]);
+}
+
+/** Brings the class in from a backup, and stops on the dashboard just after the PIN. */
+async function openClass(page: Page, at = '2027-01-06T08:00') {
+    const room = openClassroom('2027-01-04');
+    for (const name of NAMES) await planDay((await room.addStudent(name)).id, lessonsOf(name));
+    const { fileName, bytes } = await writeBackup(backupTools());
+    await launch(page, at);
+    await choosePin(page);
+    await saveStudent(page, 'Ari');
+    await tap(page, 'Settings');
+    const chooser = page.waitForEvent('filechooser');
+    await tap(page, 'Import backup');
+    await (
+        await chooser
+    ).setFiles({ name: fileName, mimeType: 'application/zip', buffer: Buffer.from(bytes) });
+    await tap(page, 'Replace all data');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await page.reload();
+    await unlock(page);
+    await expect(standing(page, 'Hana')).toBeVisible();
+}
+
+const standing = (page: Page, name: string) => button(page, new RegExp(`^Open the day of ${name}\\.`));
+
+/** Counts the presses that the page itself receives. */
+async function countTaps(page: Page, ...names: (string | RegExp)[]) {
+    const counter = await page.evaluateHandle(() => {
+        const count = { taps: 0 };
+        addEventListener('pointerdown', () => count.taps++, true);
+        return count;
+    });
+    await tap(page, ...names);
+    return counter.evaluate(({ taps }) => taps);
+}
+
+const showing = (page: Page, text: string) => button(page, new RegExp(`^Open the day of .*${text}`));
+
+async function expectTomorrowUntouched(page: Page) {
+    await tap(page, 'Another date', 'Thu, Jan 7');
+    await expect(showing(page, '\\. 12 tasks$')).toHaveCount(9);
+    await expect(shown(page, 'Changes to this day')).toHaveCount(0);
+    await tap(page, 'Back to today');
+}
+
+/** Makes a change, undoes it in one tap, and makes it again for the rest of the test. */
+async function change(page: Page, budget: number, ...names: (string | RegExp)[]) {
+    const labels = () =>
+        showing(page, '').evaluateAll((rows) => rows.map((row) => row.getAttribute('aria-label')));
+    const before = await labels();
+    expect(await countTaps(page, ...names)).toBeLessThanOrEqual(budget);
+    await expect(button(page, /^Take back/)).toHaveCount(1);
+    expect(await countTaps(page, 'Undo')).toBe(1);
+    await expect(button(page, /^Take back/)).toHaveCount(0);
+    expect(await labels()).toEqual(before);
+    await tap(page, ...names);
+    await expect(button(page, /^Take back/)).toHaveCount(1);
+}
+
+test('a fire drill starts for everyone in 3 taps and ends in 1', async ({ page }) => {
+    await openClass(page, '2027-01-06T08:20');
+    await change(page, 3, 'Insert now', 'Fire drill', 'Apply to 9 students');
+    await expect(showing(page, 'Fire drill\\. Next: Arrival')).toHaveCount(9);
+    await expectTomorrowUntouched(page);
+    await tap(page, 'End the drill for everyone');
+    await expect(showing(page, 'Arrival\\. Next: Circle time\\. 0 of 12')).toHaveCount(9);
+});
+
+test('a two-hour late start takes at most 4 taps', async ({ page }) => {
+    await openClass(page);
+    await change(page, 4, 'Late start', '2 h', 'Apply to 9 students');
+    await expectTomorrowUntouched(page);
+});
+
+test('an early finish takes at most 4 taps', async ({ page }) => {
+    await openClass(page);
+    await change(page, 4, 'Early finish', '1:00 PM', 'Apply to 9 students');
+    await expectTomorrowUntouched(page);
+});
+
+test('Assembly replaces Music for everyone in at most 5 taps', async ({ page }) => {
+    await openClass(page);
+    await change(page, 5, 'Replace', 'Music', 'Assembly', 'Apply to 9 students');
+    await expectTomorrowUntouched(page);
+});
+
+test('Speech is cancelled for the three who have it in at most 4 taps', async ({ page }) => {
+    await openClass(page);
+    await change(page, 4, 'Skip', 'Speech therapy', 'Apply to 3 students');
+    await expect(shown(page, /^Bo, Eli and Hana · 8:0\d AM$/)).toBeVisible();
+    await expectTomorrowUntouched(page);
+});
+
+test('one student is absent for three days in at most 6 taps', async ({ page }) => {
+    await openClass(page);
+    await change(page, 6, 'Absent', 'Fay', '3 days', 'Apply to 1 student');
+    await expect(heading(page, '8 of 9 here')).toBeVisible();
+    await tap(page, 'Another date', 'Fri, Jan 8');
+    await expect(standing(page, 'Fay')).toContainText('Away through Fri, Jan 8');
+    await expect(showing(page, '\\. 12 tasks$')).toHaveCount(8);
+    await tap(page, 'Another date', 'Mon, Jan 11');
+    await expect(showing(page, '\\. 12 tasks$')).toHaveCount(9);
+});
+
+test('staff mark a group, record help, catch a student up and correct yesterday', async ({ page }) => {
+    await openClass(page, '2027-01-06T10:05');
+    await tap(page, 'Group Done', 'Bo', 'Mark done for 8 students');
+    await expect(showing(page, '1 of 12')).toHaveCount(8);
+    await button(page, 'Done: Circle time, Ari').dblclick();
+    await tap(page, 'Prompted', /^Open the day of Ari/);
+    await expect(shown(page, '8:30 · marked by staff · Prompted')).toBeVisible();
+    await expect(heading(page, '2 tasks still open')).toBeVisible();
+    await tap(page, 'Excuse all');
+    await expect(heading(page, '2 of 10 done')).toBeVisible();
+    await tap(page, 'Reopen Arrival');
+    await expect(heading(page, '1 of 10 done')).toBeVisible();
+    await tap(page, 'Day before', 'All done');
+    await expect(heading(page, '12 of 12 done')).toBeVisible();
+});
+
+test('a changed day is saved as a special day and run on a later date', async ({ page }) => {
+    await openClass(page);
+    await tap(page, 'Early finish', '1:00 PM', 'Apply to 9 students', /^Open the day of Ari/);
+    await field(page, 'Name').fill('Half day');
+    await tap(page, 'Save as a special day', 'Dashboard', 'Another date', 'Fri, Jan 8');
+    await tap(page, 'Use another day', 'Half day', 'Apply to 9 students');
+    await expect(showing(page, '11 tasks\\. 1 change')).toHaveCount(9);
+    await tap(page, 'Back to usual', 'Apply to 9 students');
+    await expect(showing(page, '\\. 12 tasks$')).toHaveCount(9);
+});
