@@ -1,3 +1,10 @@
+import Home from '../student/home';
+import Schedule from '../student/schedule';
+import TaskFocus from '../student/task-focus';
 import type { Screens } from './screens';
 
-export const studentScreens: Screens = {};
+export const studentScreens: Screens = {
+    Home: () => Home,
+    Schedule: () => Schedule,
+    TaskFocus: () => TaskFocus,
+};

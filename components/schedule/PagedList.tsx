@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/src/theme';
+
+import Row from '../layout/Row';
+import BigButton from './BigButton';
+
+type Props = {
+    items: { id: string; content: ReactNode }[];
+    /** The item to keep in view. */
+    keptId?: string;
+};
+
+const PAGE_SHARE = 0.75;
+const ROOM_ABOVE = 0.2;
+
+/** A list that needs no swipe: two buttons move it a page at a time. */
+export default function PagedList({ items, keptId }: Props): ReactElement {
+    const list = useRef<ScrollView>(null);
+    const [tops, setTops] = useState<Record<string, number>>({});
+    const [height, setHeight] = useState(0);
+    const [length, setLength] = useState(0);
+    const [offset, setOffset] = useState(0);
+    const keptTop = keptId ? tops[keptId] : undefined;
+
+    useEffect(() => {
+        if (keptTop === undefined || !height) return;
+        list.current?.scrollTo({ y: Math.max(0, keptTop - height * ROOM_ABOVE), animated: false });
+    }, [keptTop, height, length]);
+
+    function page(direction: number): void {
+        const y = Math.max(0, Math.min(length - height, offset + direction * height * PAGE_SHARE));
+        setOffset(y);
+        list.current?.scrollTo({ y, animated: false });
+    }
+
+    return (
+        <>
+            <ScrollView
+                ref={list}
+                scrollEventThrottle={50}
+                onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y)}
+                onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_, contentHeight) => setLength(contentHeight)}
+                contentContainerStyle={styles.items}
+            >
+                {items.map(({ id, content }) => (
+                    <View
+                        // Measured afresh when it becomes the kept one: the web reports no change of place.
+                        key={`${id} ${id === keptId}`}
+                        onLayout={({ nativeEvent: { layout } }) =>
+                            setTops((all) => ({ ...all, [id]: layout.y }))
+                        }
+                    >
+                        {content}
+                    </View>
+                ))}
+            </ScrollView>
+            {length > height + 1 && (
+                <Row gap="md" style={styles.column}>
+                    <BigButton
+                        quiet
+                        title="Earlier"
+                        icon="arrow-up"
+                        disabled={offset < 1}
+                        onPress={() => page(-1)}
+                        style={styles.half}
+                    />
+                    <BigButton
+                        quiet
+                        title="Later"
+                        icon="arrow-down"
+                        disabled={offset > length - height - 1}
+                        onPress={() => page(1)}
+                        style={styles.half}
+                    />
+                </Row>
+            )}
+        </>
+    );
+}
+
+const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+
+const styles = StyleSheet.create({
+    column,
+    items: { ...column, gap: spacing.sm, paddingBottom: spacing.sm },
+    half: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import { colors, radius, spacing } from '@/src/theme';
+import type { Pictured } from '@/src/types/plan';
+
+import AppText from '../controls/AppText';
+import Icon from '../controls/Icon';
+import Stack from '../layout/Stack';
+import Picture from '../pictures/Picture';
+import { cards } from './cards';
+import StudentTouch from './StudentTouch';
+
+type Props = {
+    /** Steps are numbered and each is ticked. Of choices, one is picked. */
+    kind: 'steps' | 'choices';
+    options: readonly Pictured[];
+    isTicked: (option: Pictured, index: number) => boolean;
+    onPress: (option: Pictured, index: number) => void;
+};
+
+export default function PictureOptions({ kind, options, isTicked, onPress }: Props): ReactElement {
+    const { wide } = useLayout();
+    const steps = kind === 'steps';
+    const title = steps ? 'Steps' : 'Choose one';
+    return (
+        <Stack gap="xs">
+            <AppText variant="label" center>
+                {title}
+            </AppText>
+            <View role={steps ? 'group' : 'radiogroup'} aria-label={title} style={styles.options}>
+                {options.map((option, index) => {
+                    const ticked = isTicked(option, index);
+                    return (
+                        <StudentTouch
+                            key={index}
+                            role={steps ? 'checkbox' : 'radio'}
+                            label={option.title}
+                            aria-checked={ticked}
+                            onPress={() => onPress(option, index)}
+                            style={[styles.option, wide && styles.quarter, ticked && styles.ticked]}
+                        >
+                            <Picture uri={option.imageUri} size={wide ? 104 : 72} />
+                            <AppText variant="heading" center style={cards.words}>
+                                {steps ? `${index + 1}. ${option.title}` : option.title}
+                            </AppText>
+                            {ticked && (
+                                <View style={styles.tick}>
+                                    <Icon name="circle-check" size={28} color="good" />
+                                </View>
+                            )}
+                        </StudentTouch>
+                    );
+                })}
+            </View>
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+    option: {
+        width: '48%',
+        alignItems: 'center',
+        padding: spacing.sm,
+        borderRadius: radius.tile,
+        borderWidth: 3,
+        borderColor: colors.cardBorder,
+        backgroundColor: colors.card,
+    },
+    quarter: { width: '24%' },
+    ticked: { borderColor: colors.good, backgroundColor: colors.goodGround },
+    tick: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,35 @@
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+
+import { useActiveStudent } from '@/hooks/useActiveStudent';
+import { now } from '@/src/device/clock';
+import { setTouch } from '@/src/state/touch';
+import { target } from '@/src/theme';
+
+import Touchable from '../controls/Touchable';
+
+type Props = Omit<ComponentProps<typeof Touchable>, 'onPress'> & { onPress: () => void };
+
+const HOLD_MS = 600;
+
+/** A control that follows the active student's target size and hold-to-select. */
+export default function StudentTouch({ onPress, style, ...rest }: Props): ReactElement {
+    const supports = useActiveStudent()?.supports;
+    const size = supports?.targets === 'extraLarge' ? target.extraLarge : target.student;
+    useEffect(() => () => setTouch(undefined), []);
+    // A screen reader's own gesture is already deliberate, so it needs no hold.
+    const held = {
+        delayLongPress: HOLD_MS,
+        onLongPress: onPress,
+        accessibilityActions: [{ name: 'activate' }],
+        onAccessibilityAction: onPress,
+    };
+    return (
+        <Touchable
+            {...rest}
+            {...(supports?.holdToSelect ? held : { onPress })}
+            onPressIn={() => setTouch(now())}
+            onPressOut={() => setTouch(undefined)}
+            style={[{ minWidth: size, minHeight: size }, style]}
+        />
+    );
+}
