@@ -11,6 +11,7 @@ import {
     field,
     heading,
     launch,
+    openStudent,
     saveStudent,
     shown,
     tap,
@@ -73,6 +74,26 @@ async function expectTomorrowUntouched(page: Page) {
     await tap(page, 'Back to today');
 }
 
+/** Checks each student's change card on Home, then the rows of their schedule. */
+async function visitSchedules(
+    page: Page,
+    card: (name: string) => string | undefined,
+    rows: (name: string) => string[],
+) {
+    for (const name of NAMES) {
+        await openStudent(page, name);
+        const sentence = card(name);
+        if (sentence) {
+            await expect(shown(page, sentence)).toBeVisible();
+            await tap(page, 'OK');
+        }
+        await expect(button(page, 'Schedule')).toBeVisible();
+        await expect(heading(page, 'A change today')).toHaveCount(0);
+        await tap(page, 'Schedule');
+        for (const row of rows(name)) await expect(button(page, new RegExp(`^${row}`))).toBeAttached();
+    }
+}
+
 /** Makes a change, undoes it in one tap, and makes it again for the rest of the test. */
 async function change(page: Page, budget: number, ...names: (string | RegExp)[]) {
     const labels = () =>
@@ -92,6 +113,13 @@ test('a fire drill starts for everyone in 3 taps and ends in 1', async ({ page }
     await change(page, 3, 'Insert now', 'Fire drill', 'Apply to 9 students');
     await expect(showing(page, 'Fire drill\\. Next: Arrival')).toHaveCount(9);
     await expectTomorrowUntouched(page);
+    await visitSchedules(
+        page,
+        () => 'We have Fire drill today.',
+        () => ['Now: Fire drill', 'Next: Arrival'],
+    );
+    await page.reload();
+    await unlock(page);
     await tap(page, 'End the drill for everyone');
     await expect(showing(page, 'Arrival\\. Next: Circle time\\. 0 of 12')).toHaveCount(9);
 });
@@ -100,18 +128,33 @@ test('a two-hour late start takes at most 4 taps', async ({ page }) => {
     await openClass(page);
     await change(page, 4, 'Late start', '2 h', 'Apply to 9 students');
     await expectTomorrowUntouched(page);
+    await visitSchedules(
+        page,
+        () => 'No Snack today.',
+        () => ['Now: Arrival, 10:15', 'Music, 10:40, not today', 'Lunch, 11:30$'],
+    );
 });
 
 test('an early finish takes at most 4 taps', async ({ page }) => {
     await openClass(page);
     await change(page, 4, 'Early finish', '1:00 PM', 'Apply to 9 students');
     await expectTomorrowUntouched(page);
+    await visitSchedules(
+        page,
+        (name) => `No ${OWN[NAMES.indexOf(name)]} today.`,
+        () => ['Pack up, 12:45', 'Bus, 1:00'],
+    );
 });
 
 test('Assembly replaces Music for everyone in at most 5 taps', async ({ page }) => {
     await openClass(page);
     await change(page, 5, 'Replace', 'Music', 'Assembly', 'Apply to 9 students');
     await expectTomorrowUntouched(page);
+    await visitSchedules(
+        page,
+        () => 'No Music now. We have Assembly.',
+        () => ['Assembly, 10:40, No Music now'],
+    );
 });
 
 test('Speech is cancelled for the three who have it in at most 4 taps', async ({ page }) => {
@@ -119,6 +162,11 @@ test('Speech is cancelled for the three who have it in at most 4 taps', async ({
     await change(page, 4, 'Skip', 'Speech therapy', 'Apply to 3 students');
     await expect(shown(page, /^Bo, Eli and Hana · 8:0\d AM$/)).toBeVisible();
     await expectTomorrowUntouched(page);
+    await visitSchedules(
+        page,
+        (name) => SPEECH[name] && 'No Speech therapy today.',
+        (name) => [SPEECH[name] ? 'Speech therapy, .*not today' : 'Math, 10:00$'],
+    );
 });
 
 test('one student is absent for three days in at most 6 taps', async ({ page }) => {
@@ -130,6 +178,11 @@ test('one student is absent for three days in at most 6 taps', async ({ page }) 
     await expect(showing(page, '\\. 12 tasks$')).toHaveCount(8);
     await tap(page, 'Another date', 'Mon, Jan 11');
     await expect(showing(page, '\\. 12 tasks$')).toHaveCount(9);
+    await visitSchedules(
+        page,
+        () => undefined,
+        (name) => [name === 'Fay' ? 'Away today' : 'Now: Arrival'],
+    );
 });
 
 test('staff mark a group, record help, catch a student up and correct yesterday', async ({ page }) => {

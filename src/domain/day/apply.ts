@@ -87,13 +87,27 @@ function retime(step: Step, rule: (open: Slot[]) => Slot[]): Slot[] | undefined 
     return slots.map((slot, index) => (slot === step.slots[index] ? (ends[index] ?? slot) : slot));
 }
 
+/** An activity that the other day lacks is shown as replaced or cancelled, so that it never just vanishes. */
 function runOtherDay(step: Step, tasks: readonly Task[]): Slot[] {
-    const usual = new Set(step.slots.map((slot) => slot.activityId));
-    return tasks.map((task, index) => ({
-        ...task,
-        id: `${step.id}.${index}`,
-        change: usual.has(task.activityId) ? undefined : step.flag('added'),
-    }));
+    const kept = new Set(tasks.map(({ activityId }) => activityId));
+    const dropped = step.slots.filter(
+        (slot) => step.isOpen(slot) && !slot.interrupts && !kept.has(slot.activityId),
+    );
+    const slots = tasks.map((task, index): Slot => {
+        const slot = { ...task, id: `${step.id}.${index}` };
+        const usual = step.slots.filter(({ activityId }) => activityId === task.activityId);
+        if (usual.some(({ startTime }) => startTime === task.startTime)) return slot;
+        if (usual.length) return { ...slot, change: step.flag('moved') };
+        const old = dropped.find(({ startTime }) => startTime === task.startTime);
+        return {
+            ...slot,
+            change: old ? { ...step.flag('replaced'), was: pictureOf(old) } : step.flag('added'),
+        };
+    });
+    return dropped
+        .filter((old) => !slots.some((slot) => slot.change?.was?.title === old.title))
+        .map((old): Slot => ({ ...old, change: step.flag('cancelled') }))
+        .reduce(insertByTime, withEnds(slots));
 }
 
 function editByHand(step: Step, { put, removed }: EditOf<'byHand'>): Slot[] {

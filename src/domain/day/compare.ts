@@ -11,7 +11,12 @@ export type PreviewRow = {
 };
 
 function rowOf(before: readonly DayTask[], after: readonly DayTask[], task: DayTask): PreviewRow {
-    const old = before.find(({ id }) => id === task.id);
+    // Another day's list has new ids, so its tasks are matched by activity.
+    const old =
+        before.find(({ id }) => id === task.id) ??
+        before.find(
+            ({ id, activityId }) => activityId === task.activityId && !after.some((kept) => kept.id === id),
+        );
     const time = formatTime(task.startTime);
     if (!old) {
         const detail = task.change?.was ? `${time}, in place of ${task.change.was.title}` : time;

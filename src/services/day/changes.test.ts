@@ -169,7 +169,7 @@ test('a special day runs on a later date, and Back to usual lets the date follow
     await saveSpecialDay(day.id, date, 'Half day');
     const [special] = await day.room.repository.list('specialDays');
     await day.change({ kind: 'useDay', ...special }, tomorrow);
-    expect(differences(await day.tasks(tomorrow))).toBe('Pack up 12:45, Bus 13:00');
+    expect(differences(await day.tasks(tomorrow))).toBe('Pack up 12:45, Bus 13:00, Science excused');
     await day.change({ kind: 'backToUsual' }, tomorrow);
     expect(await query((db) => readPinnedDates(db, day.id, date))).toEqual([date]);
 });
