@@ -33,7 +33,7 @@ export const auth = {
     failedCount: 0,
 };
 
-/** Fills the current repository with every kind of record, through the services. Its clock reads TODAY. */
+/** Fills the current repository with every kind of record. Its clock reads TODAY. */
 export async function fillBusyClass(photos: PhotoFiles) {
     await repository().put('auth', auth);
     await photos.write('face.jpg', photoBytes(3));
@@ -52,6 +52,7 @@ export async function fillBusyClass(photos: PhotoFiles) {
 
     const activity = (await query(readActivities))[0]!;
     await applyChange({ date: TODAY, studentIds, wish: { kind: 'add', activity, time: '10:30' } });
+    await repository().put(`seenChanges/${zoe}`, { id: 'latest', date: TODAY, changeIds: ['change'] });
     await saveSpecialDay(zoe, TODAY, 'Assembly day');
     const taskIds = (await query((db) => readDay(db, zoe, TODAY))).tasks.map(({ id }) => id);
     await markTask({ studentId: zoe, date: TODAY, taskId: taskIds[0]!, state: 'done', by: 'student' });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import AppText from '@/components/controls/AppText';
 import Button from '@/components/controls/Button';
@@ -48,6 +49,7 @@ export default function BackupCard({ importOnly, onImported }: Props): ReactElem
                         title="Export backup"
                         icon="file-export"
                         disabled={!!progress}
+                        style={styles.action}
                         onPress={startExport}
                     />
                 )}
@@ -56,6 +58,7 @@ export default function BackupCard({ importOnly, onImported }: Props): ReactElem
                     kind="secondary"
                     icon="file-import"
                     disabled={!!progress}
+                    style={styles.action}
                     onPress={choose}
                 />
             </Row>
@@ -71,3 +74,5 @@ export default function BackupCard({ importOnly, onImported }: Props): ReactElem
         </Card>
     );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

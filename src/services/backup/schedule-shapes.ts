@@ -133,6 +133,7 @@ export const scheduleShapes = {
         to: date,
         fromTime: optional(time),
         toTime: optional(time),
+        made: optional(moment),
     }),
     specialDays: shape<SpecialDay>({ id: text, name: text, tasks }),
     recentActivities: shape<RecentActivity>({ id: text, activity, usedAt: text }),

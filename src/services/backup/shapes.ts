@@ -3,7 +3,7 @@ import type { MoodEntry } from '../../types/mood';
 import type { Balance, LedgerEntry, Redemption, Reward } from '../../types/points';
 import type { WeekNote } from '../../types/reports';
 import type { CollectionName, Kind, StoredRecord } from '../../types/store';
-import type { Student, Supports } from '../../types/students';
+import type { SeenChanges, Student, Supports } from '../../types/students';
 import type { Card, CardTaps, Category, CommunicationEvent, FirstUse } from '../../types/talk';
 import {
     between,
@@ -60,6 +60,7 @@ const shapes: Partial<Record<Kind, Check>> = {
             changeCard: flag,
         }),
     }),
+    seenChanges: shape<SeenChanges>({ id: text, date, changeIds: listOf(text) }),
     contacts: shape<EmergencyContact>({
         id: text,
         name: text,
