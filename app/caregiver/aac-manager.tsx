@@ -43,7 +43,7 @@ export default function AacManager(): ReactElement {
                                 ? 'Tap a card to edit it. A hidden card leaves a gap, so no other card moves.'
                                 : 'Add a card, and this category appears on the board.'}
                         </AppText>
-                        <Grid columns={wide ? 3 : 1} gap={wide ? 'lg' : 'xs'}>
+                        <Grid columns={wide ? 2 : 1} gap={wide ? 'xxl' : 'xs'}>
                             {cards.map((card) => (
                                 <CardRow
                                     key={card.id}

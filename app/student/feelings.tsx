@@ -8,12 +8,14 @@ import CardPages from '@/components/talk/CardPages';
 import SpokenLine from '@/components/talk/SpokenLine';
 import { useActiveStudent } from '@/hooks/useActiveStudent';
 import { useCheckIn } from '@/hooks/useCheckIn';
+import { useLayout } from '@/hooks/useLayout';
 import { useQuery } from '@/hooks/useQuery';
 import { readMoodReasons } from '@/src/services/talk/read';
 import { categoryColors } from '@/src/theme/category-colors';
 
 export default function Feelings(): ReactElement {
     const studentId = useActiveStudent()?.id;
+    const { wide } = useLayout();
     const reasons = useQuery((db) => (studentId ? readMoodReasons(db, studentId) : []));
     const { saved, choose, explain } = useCheckIn(studentId);
     const said = saved && `I feel ${saved.face.mood}${saved.reason ? `: ${saved.reason.label}` : ''}`;
@@ -33,7 +35,12 @@ export default function Feelings(): ReactElement {
             {saved && reasons?.some(Boolean) && (
                 <Stack gap="xs">
                     <AppText variant="label">Want to say why?</AppText>
-                    <CardPages slots={reasons} color={categoryColors.Pink} rows={2} onPress={explain} />
+                    <CardPages
+                        slots={reasons}
+                        color={categoryColors.Pink}
+                        rows={wide ? 3 : 2}
+                        onPress={explain}
+                    />
                 </Stack>
             )}
         </StudentScreen>

@@ -6,7 +6,7 @@ import Tile from '@/components/controls/Tile';
 import Grid from '@/components/layout/Grid';
 import { useLayout } from '@/hooks/useLayout';
 import { moods } from '@/src/data/moods';
-import { colors, spacing } from '@/src/theme';
+import { colors, radius, spacing } from '@/src/theme';
 import type { Mood, MoodFace } from '@/src/types/mood';
 
 type Props = { chosen?: Mood; onChoose: (face: MoodFace) => void };
@@ -24,7 +24,8 @@ export default function MoodFaces({ chosen, onChoose }: Props): ReactElement {
                     title={face.mood}
                     picture={
                         <View style={styles.face}>
-                            <Icon name={face.icon} size={size} />
+                            <View style={styles.features} />
+                            <Icon name={face.icon} size={size} color="accent" />
                         </View>
                     }
                     onPress={() => onChoose(face)}
@@ -37,6 +38,8 @@ export default function MoodFaces({ chosen, onChoose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
     tile: { borderWidth: 3 },
-    chosen: { borderColor: colors.ink, backgroundColor: colors.accent },
-    face: { paddingTop: spacing.xs },
+    chosen: { borderColor: colors.ink, backgroundColor: colors.infoGround },
+    face: { marginTop: spacing.xs },
+    // The icon's eyes and mouth are holes, and this shows through them.
+    features: { position: 'absolute', inset: '8%', borderRadius: radius.pill, backgroundColor: colors.ink },
 });

@@ -24,10 +24,10 @@ export default function RequestRow({ request }: Props): ReactElement {
     const when = `${formatShortDate(requested.date)}, ${formatClock(requested.time)}`;
 
     return (
-        <Stack gap="xs">
+        <Stack gap="sm">
             <ListRow
                 title={`${student} asked for ${name}`}
-                detail={`Costs ${counted(cost, 'point')} · has ${balance ?? '…'}\n${when}`}
+                detail={`Costs ${counted(cost, 'point')} · Balance ${balance ?? '…'}\nAsked ${when}`}
                 leading={<Picture uri={imageUri} size={48} />}
             />
             <Row wrap>

@@ -27,7 +27,7 @@ export default function RewardEditor({ reward, onClose }: Props): ReactElement {
         >
             <TextField label="Name" {...form.field('name')} />
             <NumberField label="Cost" hint="From 1 to 999 points." {...form.field('cost')} />
-            <PictureField label="Picture" {...form.field('imageUri')} />
+            <PictureField label="Picture" group="Play and rewards" {...form.field('imageUri')} />
             <OwnerField label="Who can ask for it" {...form.field('studentId')} />
         </EditorDialog>
     );

@@ -7,6 +7,7 @@ import Touchable from '@/components/controls/Touchable';
 import Row from '@/components/layout/Row';
 import Picture from '@/components/pictures/Picture';
 import { useBoardShape } from '@/hooks/useBoardShape';
+import { tabPictures } from '@/src/data/board';
 import { runsOf } from '@/src/domain/talk/board';
 import { colors, radius, target } from '@/src/theme';
 import type { BoardTab } from '@/src/types/talk';
@@ -36,7 +37,7 @@ export default function CategoryTabs({ tabs, openId, onOpen }: Props): ReactElem
                             onPress={() => onOpen(id)}
                             style={[styles.tab, { backgroundColor: color }, id === openId && styles.open]}
                         >
-                            <Picture uri={tab.slots.find(Boolean)?.imageUri} size={34} />
+                            <Picture uri={tabPictures[id] ?? tab.slots.find(Boolean)?.imageUri} size={34} />
                             <AppText variant="small" numberOfLines={1} style={styles.name}>
                                 {name}
                             </AppText>

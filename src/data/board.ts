@@ -17,6 +17,18 @@ export const builtInCategories: readonly Category[] = [
     { id: 'rewards', name: 'Fun', color: categoryColors.Gray },
 ].map((category, order) => ({ ...category, order, builtIn: true }));
 
+/** A category that staff add shows its first card on its tab. */
+export const tabPictures: Partial<Record<string, string>> = {
+    [CORE]: 'symbol:talk',
+    [FEELINGS]: 'symbol:feel',
+    food: 'symbol:lunch',
+    people: 'symbol:family',
+    actions: 'symbol:run',
+    places: 'symbol:park',
+    school: 'symbol:school',
+    rewards: 'symbol:balloon',
+};
+
 /** These open Core, so that they are on its first page on the smallest phone. */
 const firstWords = [
     ...['I', 'want', 'more', 'help'],
