@@ -18,6 +18,7 @@ import { useNav } from '@/hooks/useNav';
 import { useToday } from '@/hooks/useNow';
 import { useQuery } from '@/hooks/useQuery';
 import { useSelectedStudent } from '@/hooks/useSelectedStudent';
+import { templateName } from '@/src/domain/plan/describe';
 import { readBuilder, type BuilderChoice } from '@/src/services/plan/builder';
 import { spacing } from '@/src/theme';
 
@@ -96,7 +97,12 @@ export default function ScheduleBuilder(): ReactElement {
     );
 
     return (
-        <StaffScreen title={TITLE} scroll={false} footer={footer}>
+        <StaffScreen
+            label={`Editing ${target.todayOnly ? 'today only' : templateName(dayNames, target.dayNumber)}`}
+            title={TITLE}
+            scroll={false}
+            footer={footer}
+        >
             <StudentPills />
             {wide ? (
                 <View style={styles.panes}>

@@ -12,11 +12,11 @@ import { useForm } from '@/hooks/useForm';
 import { useNav, useRouteParams } from '@/hooks/useNav';
 import { useNow } from '@/hooks/useNow';
 import { useQuery } from '@/hooks/useQuery';
-import { savedNotice, templateName } from '@/src/domain/plan/describe';
+import { describeOverlaps, savedNotice, templateName } from '@/src/domain/plan/describe';
 import { blankForm, formOfTask, taskOf } from '@/src/domain/plan/forms';
 import { taskSchema } from '@/src/domain/plan/schema';
 import { nextStart, overlapsOf } from '@/src/domain/plan/times';
-import { listed, tidyText } from '@/src/domain/text/words';
+import { tidyText } from '@/src/domain/text/words';
 import { readBuilder } from '@/src/services/plan/builder';
 import { saveTask } from '@/src/services/plan/tasks';
 import { isUnderWay } from '@/src/services/plan/write';
@@ -90,7 +90,7 @@ export default function TaskEditor(): ReactElement {
             />
             <TaskFields form={form} isNew={!taskId}>
                 {overlaps.length > 0 && (
-                    <Tag title={`Overlaps ${listed(overlaps.map((other) => other.title))}`} />
+                    <Tag title={describeOverlaps(overlaps.map((other) => other.title))} />
                 )}
                 {!todayOnly && (
                     <ChangedDaysToggle

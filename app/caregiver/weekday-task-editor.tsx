@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import DateField from '@/components/controls/DateField';
 import StaffScreen from '@/components/layout/StaffScreen';
+import ChangedDaysToggle from '@/components/plan/ChangedDaysToggle';
 import FormFooter from '@/components/plan/FormFooter';
 import SeveralPills from '@/components/plan/SeveralPills';
 import TaskFields from '@/components/plan/TaskFields';
@@ -58,6 +59,11 @@ export default function WeekdayTaskEditor(): ReactElement {
                     hint="Optional. It runs until you delete it."
                     {...form.field('lastDate')}
                     onClear={() => form.set({ lastDate: undefined })}
+                />
+                <ChangedDaysToggle
+                    studentIds={form.values.studentIds}
+                    reach={form.values}
+                    onChange={form.set}
                 />
             </TaskFields>
         </StaffScreen>

@@ -12,6 +12,7 @@ import PillGroup from '../controls/PillGroup';
 import TimeField from '../controls/TimeField';
 import Dialog from '../layout/Dialog';
 import WhoField from '../students/WhoField';
+import ChangedDaysToggle from './ChangedDaysToggle';
 
 type Props = { onClose: () => void };
 
@@ -46,6 +47,7 @@ export default function EarlyFinishDialog({ onClose }: Props): ReactElement {
                 {...form.field('time')}
             />
             <WhoField students={students} {...form.field('studentIds')} />
+            <ChangedDaysToggle studentIds={form.values.studentIds} reach={form.values} onChange={form.set} />
         </Dialog>
     );
 }

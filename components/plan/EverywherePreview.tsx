@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { counted, listed } from '@/src/domain/text/words';
+import { describeOverlaps } from '@/src/domain/plan/describe';
+import { counted } from '@/src/domain/text/words';
 import { formatTimes } from '@/src/domain/time/format';
 import type { EverywherePreview as Preview } from '@/src/services/plan/everywhere';
 
 import AppText from '../controls/AppText';
-import ListRow from '../controls/ListRow';
 import Tag from '../controls/Tag';
 import Card from '../layout/Card';
+import Row from '../layout/Row';
 import Picture from '../pictures/Picture';
 
 type Props = { preview: Preview };
@@ -21,13 +23,17 @@ export default function EverywherePreview({ preview: { groups, weekdayTasks } }:
             {groups.map(({ before, after, overlaps, count }, index) => {
                 const [was, now] = [before, after].map((task) => formatTimes(task.startTime, task.endTime));
                 return (
-                    <ListRow
-                        key={index}
-                        leading={<Picture uri={after.imageUri} size={40} />}
-                        title={`${after.title} ${now}`}
-                        detail={`${counted(count, 'task')}${was === now ? '' : `, was ${was}`}`}
-                        trailing={overlaps.length > 0 && <Tag title={`Overlaps ${listed(overlaps)}`} />}
-                    />
+                    <Row key={index} gap="md">
+                        <Picture uri={after.imageUri} size={40} />
+                        <View style={styles.words}>
+                            <AppText variant="strong">{`${after.title} ${now}`}</AppText>
+                            <AppText
+                                variant="small"
+                                color="quietInk"
+                            >{`${counted(count, 'task')}${was === now ? '' : `, was ${was}`}`}</AppText>
+                            {overlaps.length > 0 && <Tag title={describeOverlaps(overlaps)} />}
+                        </View>
+                    </Row>
                 );
             })}
             {weekdayTasks > 0 && (
@@ -39,3 +45,5 @@ export default function EverywherePreview({ preview: { groups, weekdayTasks } }:
         </Card>
     );
 }
+
+const styles = StyleSheet.create({ words: { flex: 1, alignItems: 'flex-start' } });

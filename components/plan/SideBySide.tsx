@@ -55,7 +55,7 @@ export default function SideBySide({ target, dayNames, onOpenDay }: Props): Reac
                                 >
                                     <Picture uri={task.imageUri} size={32} />
                                     <View style={styles.words}>
-                                        <AppText variant="smallStrong" numberOfLines={2}>
+                                        <AppText variant="smallStrong" numberOfLines={1}>
                                             {task.title}
                                         </AppText>
                                         <AppText variant="small" color="quietInk">

@@ -28,7 +28,6 @@ export default function TaskList({ target, tasks, header, footer }: Props): Reac
     function actionsOf(task: ListedTask): RowAction[] {
         const { id, title } = task;
         const step = (way: 'up' | 'down', onto: ListedTask | undefined): RowAction => ({
-            title: `Move ${way}`,
             label: `Move ${way} ${title}`,
             icon: `arrow-${way}`,
             disabled: !onto,
@@ -39,13 +38,11 @@ export default function TaskList({ target, tasks, header, footer }: Props): Reac
             step('up', movable[at - 1]),
             step('down', movable[at + 1]),
             {
-                title: 'Duplicate',
                 label: `Duplicate ${title}`,
                 icon: 'clone',
                 onPress: () => void perform(duplicateTask(target, id), savedNotice(`Duplicated ${title}`)),
             },
             {
-                title: 'Delete',
                 label: `Delete ${title}`,
                 icon: 'trash',
                 onPress: () => void perform(deleteTask(target, id), savedNotice(`Deleted ${title}`)),

@@ -1,22 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeTask } from '@/src/domain/plan/describe';
-import { listed } from '@/src/domain/text/words';
+import { describeOverlaps, describeTask } from '@/src/domain/plan/describe';
 import type { ListedTask } from '@/src/services/plan/lists';
 import { colors, radius, spacing, target } from '@/src/theme';
 
 import AppText from '../controls/AppText';
 import type { IconName } from '../controls/Icon';
 import IconButton from '../controls/IconButton';
-import Pill from '../controls/Pill';
 import Tag from '../controls/Tag';
 import Touchable from '../controls/Touchable';
 import Row from '../layout/Row';
 import Picture from '../pictures/Picture';
 
 export type RowAction = {
-    title: string;
     label: string;
     icon: IconName;
     onPress: () => void;
@@ -56,7 +53,7 @@ export default function TaskRow({
                 <AppText variant="small" color="quietInk">
                     {describeTask(task)}
                 </AppText>
-                {!outcome && overlaps.length > 0 && <Tag title={`Overlaps ${listed(overlaps)}`} />}
+                {!outcome && overlaps.length > 0 && <Tag title={describeOverlaps(overlaps)} />}
                 {task.startsTomorrow && <Tag tone="info" title="Starts tomorrow" />}
             </View>
         </>
@@ -69,6 +66,7 @@ export default function TaskRow({
             </Row>
         );
     }
+    const buttons = actions.map((action) => <IconButton key={action.icon} {...action} />);
     return (
         <View style={styles.row}>
             <Row gap="xs">
@@ -81,7 +79,7 @@ export default function TaskRow({
                     {words}
                 </Touchable>
                 {roomy ? (
-                    actions.map(({ title, ...action }) => <IconButton key={title} {...action} />)
+                    buttons
                 ) : (
                     <IconButton
                         icon={open ? 'chevron-up' : 'ellipsis'}
@@ -91,10 +89,8 @@ export default function TaskRow({
                 )}
             </Row>
             {open && !roomy && (
-                <Row wrap style={styles.actions}>
-                    {actions.map(({ title, label, onPress, disabled }) => (
-                        <Pill key={title} title={title} label={label} onPress={onPress} disabled={disabled} />
-                    ))}
+                <Row gap="lg" style={styles.actions}>
+                    {buttons}
                 </Row>
             )}
         </View>
@@ -113,5 +109,5 @@ const styles = StyleSheet.create({
     finished: { paddingLeft: target.staff + spacing.xs, backgroundColor: colors.dimmed },
     main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     words: { flex: 1, alignItems: 'flex-start' },
-    actions: { paddingTop: spacing.sm, paddingLeft: spacing.md },
+    actions: { justifyContent: 'flex-end', paddingTop: spacing.sm },
 });

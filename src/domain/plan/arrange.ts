@@ -56,13 +56,13 @@ export function withDuplicate(tasks: readonly Task[], taskId: string, copyId: st
     );
 }
 
-/** A task of the old list lends its id to the same activity in the new, so that its marks still count. */
+/** The same activity in the new list keeps the old task's id, so that its marks still count, and its note. */
 export function withIdsOf(old: readonly Task[], tasks: readonly Task[]): Task[] {
     const spare = [...old];
     return tasks.map((task) => {
         const at = spare.findIndex(({ activityId }) => activityId === task.activityId);
         const [match] = at < 0 ? [] : spare.splice(at, 1);
-        return match ? { ...task, id: match.id } : task;
+        return match ? { ...task, id: match.id, note: task.note ?? match.note } : task;
     });
 }
 

@@ -72,3 +72,11 @@ export function savedNotice(text: string): (saved: { value: readonly string[] })
     return ({ value }) =>
         value.length ? `${text}. No longer applies: ${listed([...new Set(value)])}` : text;
 }
+
+const LONGEST_OVERLAP = 28;
+
+/** Names the tasks if that is short, and counts them otherwise. */
+export function describeOverlaps(titles: readonly string[]): string {
+    const names = listed(titles);
+    return `Overlaps ${names.length > LONGEST_OVERLAP ? counted(titles.length, 'task') : names}`;
+}

@@ -12,7 +12,7 @@ export type PrintedDay = { name: string; day: StudentDay };
 type Draw = (uri: string, sizePx: number) => string;
 
 const css = `
-body { color: ${colors.ink}; }
+body { color: ${colors.ink}; widows: 1; }
 section + section { break-before: page; }
 h1 { margin: 0; font-size: 24px; }
 header { margin-bottom: 10px; }

@@ -1,8 +1,11 @@
 import { newActivity, starterActivities } from '../../data/activities';
+import { parsePicture } from '../../domain/pictures/uri';
+import { lastsTo } from '../../domain/plan/dated';
 import { activityNamed, formOfTask } from '../../domain/plan/forms';
 import { statedMinutes } from '../../domain/plan/times';
 import { tidyText } from '../../domain/text/words';
-import type { Activity, TaskForm } from '../../types/plan';
+import { ofStudent } from '../../storage/collections';
+import type { Activity, Pictured, TaskForm } from '../../types/plan';
 import type { Draft, Reader } from '../../types/store';
 
 /** The library: the starter set as staff last used it, then their own activities. */
@@ -54,4 +57,26 @@ export function rememberActivity(db: Draft, form: TaskForm): Activity {
     };
     db.put('activities', activity);
     return activity;
+}
+
+/** Once no plan has an activity, the library lets go of its photos, so that they can leave the device. */
+export function releasePhotos(db: Draft, activityId: string): void {
+    const activity = db.get('activities', activityId);
+    if (!activity) return;
+    const planned = db
+        .list('students')
+        .some(({ id }) =>
+            [...db.list(ofStudent('templates', id)), ...db.list(ofStudent('weekdayTasks', id))].some(
+                (row) => row.task.activityId === activityId && lastsTo(row, db.now.date),
+            ),
+        );
+    if (planned) return;
+    const { imageUri } = starterActivities.find(({ id }) => id === activityId) ?? newActivity;
+    const drawn = <T extends Pictured>(item: T): T =>
+        parsePicture(item.imageUri)?.kind === 'photo' ? { ...item, imageUri } : item;
+    db.put('activities', {
+        ...drawn(activity),
+        steps: activity.steps?.map(drawn),
+        choices: activity.choices?.map(drawn),
+    });
 }

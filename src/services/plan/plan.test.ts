@@ -5,6 +5,7 @@ import type { DayTask } from '../../types/day';
 import type { PlanTarget } from '../../types/plan';
 import { markTask } from '../day/marks';
 import { readDay } from '../day/read';
+import { findActivity } from './activities';
 import { applyStarterDay, copyDay } from './copy';
 import { editEverywhere, readEverywhere } from './everywhere';
 import { readList } from './lists';
@@ -151,4 +152,20 @@ test('editing everywhere is counted first, and a rename keeps the activity', asy
         startTime: '11:45',
         endTime: '12:15',
     });
+});
+
+test("a copy keeps the other student's own note on the same activity", async () => {
+    const bo = { studentId: (await room.addStudent('Bo')).id, dayNumber: null };
+    await saveTask(bo, taskForm('Snack', '09:00', undefined, { note: 'No nuts' }));
+    await copyDay(target, { studentIds: [bo.studentId], dayNumbers: 'same' });
+    expect((await tasksOn(MONDAY, bo.studentId))[3]).toMatchObject({ startTime: '09:40', note: 'No nuts' });
+});
+
+test("the library holds a task's photo until the task is deleted", async () => {
+    const pictureOfYoga = (): Promise<string | undefined> =>
+        query((db) => findActivity(db, ' YOGA ')?.imageUri);
+    await saveTask(target, taskForm('Yoga', '15:00', undefined, { imageUri: 'photo:mat.jpg' }));
+    expect(await pictureOfYoga()).toBe('photo:mat.jpg');
+    await deleteTask(target, await idOf('Yoga'));
+    expect(await pictureOfYoga()).toBe('symbol:yoga');
 });

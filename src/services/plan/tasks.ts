@@ -4,17 +4,18 @@ import { taskOf } from '../../domain/plan/forms';
 import { taskSchema } from '../../domain/plan/schema';
 import { inTimeOrder } from '../../domain/plan/times';
 import { transact } from '../../storage/current';
-import type { PlanTarget, TaskForm } from '../../types/plan';
+import type { PlanTarget, Task, TaskForm } from '../../types/plan';
 import type { Draft, Saved } from '../../types/store';
-import { rememberActivity } from './activities';
+import { releasePhotos, rememberActivity } from './activities';
 import { readList } from './lists';
 import { editList, type Lapsed } from './write';
 
-function requireOpenTask(db: Draft, target: PlanTarget, taskId: string): void {
+function requireOpenTask(db: Draft, target: PlanTarget, taskId: string): Task {
     const task = readList(db, target, db.now.date).find(({ id }) => id === taskId);
     if (!task) throw new Error('That task is no longer in this schedule.');
     if (task.state && task.state !== 'open')
         throw new Error(`${task.title} is finished, so it stays as it is.`);
+    return task;
 }
 
 /** Adds a task, or with `taskId` replaces one. */
@@ -36,8 +37,10 @@ export async function saveTask(target: PlanTarget, form: TaskForm, taskId?: stri
 
 export async function deleteTask(target: PlanTarget, taskId: string): Promise<Saved<Lapsed>> {
     return transact((db) => {
-        requireOpenTask(db, target, taskId);
-        return editList(db, target, (tasks) => tasks.filter(({ id }) => id !== taskId));
+        const { activityId } = requireOpenTask(db, target, taskId);
+        const lapsed = editList(db, target, (tasks) => tasks.filter(({ id }) => id !== taskId));
+        releasePhotos(db, activityId);
+        return lapsed;
     });
 }
 

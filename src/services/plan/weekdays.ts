@@ -5,21 +5,26 @@ import { earlyFinishSchema, weekdayTaskSchema } from '../../domain/plan/schema';
 import { shiftDate } from '../../domain/time/dates';
 import { ofStudent } from '../../storage/collections';
 import { transact } from '../../storage/current';
-import type { TaskForm, WeekdayRow } from '../../types/plan';
+import type { Reach, TaskForm, WeekdayRow } from '../../types/plan';
 import type { Draft, Saved } from '../../types/store';
 import type { LocalDate, LocalTime } from '../../types/time';
-import { rememberActivity } from './activities';
+import { releasePhotos, rememberActivity } from './activities';
 import { editPlan, endRows, firstDateOf, type Lapsed } from './write';
 
-export type WeekdayTaskForm = TaskForm & {
-    studentIds: string[];
-    weekdays: number[];
-    firstDate?: LocalDate;
-    lastDate?: LocalDate;
-};
+export type WeekdayTaskForm = TaskForm &
+    Pick<Reach, 'keepChangedDays'> & {
+        studentIds: string[];
+        weekdays: number[];
+        firstDate?: LocalDate;
+        lastDate?: LocalDate;
+    };
 
 /** Without a time, the weekday goes back to its usual length. */
-export type EarlyFinishForm = { studentIds: string[]; weekday: number; time?: LocalTime };
+export type EarlyFinishForm = Pick<Reach, 'keepChangedDays'> & {
+    studentIds: string[];
+    weekday: number;
+    time?: LocalTime;
+};
 
 export function weekdayFormOf(
     studentId: string,
@@ -51,7 +56,7 @@ export async function saveWeekdayTask(form: WeekdayTaskForm, taskId?: string): P
         const until = form.lastDate && shiftDate(form.lastDate, 1);
         const activity = rememberActivity(db, form);
         return form.studentIds.flatMap((studentId) =>
-            editPlan(db, studentId, {}, () => {
+            editPlan(db, studentId, form, () => {
                 const task = taskOf(form, taskId ?? db.newId(), activity.id);
                 endWeekdayTask(db, studentId, task.id, from);
                 db.put(ofStudent('weekdayTasks', studentId), {
@@ -68,7 +73,11 @@ export async function saveWeekdayTask(form: WeekdayTaskForm, taskId?: string): P
 
 export async function deleteWeekdayTask(studentId: string, taskId: string): Promise<Saved<Lapsed>> {
     return transact((db) =>
-        editPlan(db, studentId, {}, () => endWeekdayTask(db, studentId, taskId, db.now.date)),
+        editPlan(db, studentId, {}, () => {
+            const row = db.list(ofStudent('weekdayTasks', studentId)).find(({ task }) => task.id === taskId);
+            endWeekdayTask(db, studentId, taskId, db.now.date);
+            if (row) releasePhotos(db, row.task.activityId);
+        }),
     );
 }
 
@@ -77,7 +86,7 @@ export async function saveEarlyFinish(form: EarlyFinishForm): Promise<Saved<Laps
     const { weekday, time } = form;
     return transact((db) =>
         form.studentIds.flatMap((studentId) =>
-            editPlan(db, studentId, {}, () => {
+            editPlan(db, studentId, form, () => {
                 const collection = ofStudent('earlyFinishes', studentId);
                 endRows(db, collection, db.now.date, (row) => row.weekday === weekday);
                 if (time) db.put(collection, { id: db.newId(), from: db.now.date, weekday, time });
