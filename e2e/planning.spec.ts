@@ -158,3 +158,14 @@ test("The substitute's pack has every student, and a title stays text", async ({
     await expect(printed.locator('h1')).toHaveText(['Ari', 'Bo']);
     await expect(printed.locator('td b')).toHaveText(['<b>Art</b> & craft']);
 });
+
+test('A date is previewed as the student will see it', async ({ page }) => {
+    await start(page);
+    await openBuilder(page, 'Day 4');
+    await addTask(page, { title: 'Swimming' });
+    await tap(page, 'Preview and print');
+    await expect(shown(page, 'Print this date')).toBeVisible();
+    await expect(shown(page, 'Swimming')).toBeHidden();
+    await tap(page, 'Day after');
+    await expect(shown(page, 'Swimming')).toBeVisible();
+});

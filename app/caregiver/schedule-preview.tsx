@@ -9,6 +9,7 @@ import Columns from '@/components/layout/Columns';
 import Row from '@/components/layout/Row';
 import Stack from '@/components/layout/Stack';
 import StaffScreen from '@/components/layout/StaffScreen';
+import DayPreview from '@/components/schedule/DayPreview';
 import StudentPills from '@/components/students/StudentPills';
 import { useToday } from '@/hooks/useNow';
 import { useSelectedStudent } from '@/hooks/useSelectedStudent';
@@ -60,6 +61,7 @@ export default function SchedulePreview(): ReactElement {
                             ))}
                         </Card>
                     </Stack>
+                    <DayPreview studentId={student.id} date={date} />
                 </Columns>
             )}
         </StaffScreen>
