@@ -93,3 +93,16 @@ test('a denied camera is explained, and symbols can still be picked', async ({ p
     await tap(page, 'circle time');
     await expect(page.getByTestId('symbol:circle-time')).toBeVisible();
 });
+
+test('deleting a student removes their photo at once', async ({ page }) => {
+    await tap(page, 'Choose picture');
+    await upload(page, await sidewaysPhoto(page, 200, 100));
+    await button(page, 'Change picture').waitFor();
+    await saveStudent(page, 'Ari');
+    expect(await storedPhotos(page)).toHaveLength(1);
+
+    await tap(page, 'Students', /^(Edit )?Ari/, 'Delete student');
+    await field(page, 'Type the student’s name to confirm').fill('Ari');
+    await tap(page, 'Delete for good');
+    await expect.poll(() => storedPhotos(page)).toEqual([]);
+});

@@ -46,8 +46,8 @@ export default function SpeechFallback(): ReactElement | null {
                 </AppText>
                 <AppText variant="small" color="quietInk" center>
                     {Platform.OS === 'android'
-                        ? 'The voice is not working. Restart the app, or check Voice in Settings.'
-                        : 'The voice is not working. Staff can check it in Settings.'}
+                        ? 'Voice not working. Try restarting the app.'
+                        : 'Voice not working. See Settings.'}
                 </AppText>
             </View>
         </View>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     card: {
         maxWidth: '100%',
         gap: spacing.xs,
-        paddingVertical: spacing.md,
+        paddingVertical: spacing.sm,
         paddingHorizontal: spacing.xl,
         borderRadius: radius.large,
         borderWidth: 3,
