@@ -78,7 +78,7 @@ export default function Navigation(): ReactElement | undefined {
     const unlocked = useSession((session) => session.unlocked);
     const pinned = usePreferences(({ pinnedStudentId }) => !!active && pinnedStudentId === active.id);
     const handedOver = usePreferences(({ handOver }) => !!handOver);
-    const code = useStaffCode(unlocked || hasPin === false);
+    const code = useStaffCode(unlocked || handedOver || hasPin === false);
     useAutoLock(unlocked);
     useEffect(() => {
         if (hasPin !== false) return;
@@ -101,14 +101,16 @@ export default function Navigation(): ReactElement | undefined {
             />
         );
     }
-    const { HandOver, ...daily } = { ...studentScreens, ...talkScreens, PinGate: () => PinGate };
+    const daily = { ...studentScreens, ...talkScreens, PinGate: () => PinGate };
     if (handedOver) {
         return (
-            <ScreenStack
-                key="handOver"
-                screens={{ HandOver, PinGate: daily.PinGate }}
-                start={stackOf('HandOver')}
-            />
+            code && (
+                <ScreenStack
+                    key="handOver"
+                    screens={{ HandOver: () => code.HandOver, PinGate: daily.PinGate }}
+                    start={stackOf('HandOver')}
+                />
+            )
         );
     }
     if (pinned) return <ScreenStack key="pinned" screens={daily} start={stackOf('Home')} />;

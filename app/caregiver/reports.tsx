@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import Button from '@/components/controls/Button';
 import PillGroup from '@/components/controls/PillGroup';
 import EmptyState from '@/components/layout/EmptyState';
 import Row from '@/components/layout/Row';
 import StaffScreen from '@/components/layout/StaffScreen';
 import ClassView from '@/components/reports/ClassView';
+import ExportDialog from '@/components/reports/ExportDialog';
+import FamilyView from '@/components/reports/FamilyView';
 import RangeView from '@/components/reports/RangeView';
 import TeacherView from '@/components/reports/TeacherView';
 import WeekPicker from '@/components/reports/WeekPicker';
@@ -18,6 +21,7 @@ import { selectStudent } from '@/src/state/session';
 
 const VIEWS = [
     { value: 'teacher', title: 'Teacher' },
+    { value: 'family', title: 'Family' },
     { value: 'class', title: 'Class' },
     { value: 'range', title: 'Progress' },
 ] as const;
@@ -29,6 +33,7 @@ export default function Reports(): ReactElement {
     const student = useSelectedStudent();
     const [view, setView] = useState<ReportView>('teacher');
     const [monday, setMonday] = useState(mondayOf(today));
+    const [exporting, setExporting] = useState(false);
     const [range, setRange] = useState(lastWeeks(9, today));
 
     if (!student) {
@@ -56,17 +61,25 @@ export default function Reports(): ReactElement {
         >
             <Row wrap spread>
                 <PillGroup label="View" hideLabel options={VIEWS} value={view} onChange={setView} />
-                {weekly && (
-                    <Row wrap>
-                        <WeekPicker monday={monday} today={today} onChange={setMonday} />
-                    </Row>
-                )}
+                <Row wrap>
+                    {weekly && <WeekPicker monday={monday} today={today} onChange={setMonday} />}
+                    <Button kind="accent" title="Export" onPress={() => setExporting(true)} />
+                </Row>
             </Row>
             {view !== 'class' && <StudentPills />}
             {view === 'teacher' && <TeacherView studentId={student.id} monday={monday} />}
+            {view === 'family' && <FamilyView studentId={student.id} monday={monday} />}
             {view === 'class' && <ClassView monday={monday} onOpen={open} />}
             {view === 'range' && (
                 <RangeView studentId={student.id} range={range} today={today} onChange={setRange} />
+            )}
+            {exporting && (
+                <ExportDialog
+                    student={student}
+                    range={weekly ? weekOf(monday) : range}
+                    weekly={weekly}
+                    onClose={() => setExporting(false)}
+                />
             )}
         </StaffScreen>
     );

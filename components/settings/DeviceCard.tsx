@@ -7,10 +7,11 @@ import { setPreferences, usePreferences } from '@/src/state/preferences';
 import PillGroup from '../controls/PillGroup';
 import Toggle from '../controls/Toggle';
 import Card from '../layout/Card';
+import PaperField from './PaperField';
 
 export default function DeviceCard(): ReactElement {
     const students = useStudents();
-    const { pinnedStudentId, keepAwake = false, paper } = usePreferences();
+    const { pinnedStudentId, keepAwake = false } = usePreferences();
     return (
         <Card title="This device">
             <PillGroup
@@ -28,17 +29,7 @@ export default function DeviceCard(): ReactElement {
                 value={keepAwake}
                 onChange={(on) => void perform(setPreferences({ keepAwake: on }))}
             />
-            <PillGroup
-                label="Paper size"
-                options={
-                    [
-                        { value: 'letter', title: 'Letter' },
-                        { value: 'a4', title: 'A4' },
-                    ] as const
-                }
-                value={paper}
-                onChange={(size) => void perform(setPreferences({ paper: size }))}
-            />
+            <PaperField />
         </Card>
     );
 }

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { familyFootnote, familySections, familyTitle } from '@/src/domain/exports/family-sections';
+import { formatRange } from '@/src/domain/time/format';
+import { colors, radius, spacing } from '@/src/theme';
+import type { FamilyReport } from '@/src/types/reports';
+
+import AppText from '../controls/AppText';
+import Card from '../layout/Card';
+import Row from '../layout/Row';
+import Stack from '../layout/Stack';
+import Picture from '../pictures/Picture';
+import Avatar from '../students/Avatar';
+
+type Props = { report: FamilyReport };
+
+export default function FamilyPage({ report }: Props): ReactElement {
+    return (
+        <Card style={styles.page}>
+            <Row gap="md">
+                <Avatar student={report} size={72} />
+                <View style={styles.shrink}>
+                    <AppText variant="title" role="heading">
+                        {familyTitle(report)}
+                    </AppText>
+                    <AppText color="quietInk">{formatRange(report.range)}</AppText>
+                </View>
+            </Row>
+            {familySections(report).map(({ heading, layout, items }) => (
+                <Stack key={heading} gap="sm">
+                    <AppText variant="label">{heading}</AppText>
+                    <View style={[styles.items, layout !== 'lines' && styles.across]}>
+                        {items.map(({ imageUri, title, text }, index) => (
+                            <View key={index} accessible style={styles[layout]}>
+                                {!!imageUri && layout !== 'tiles' && <Picture uri={imageUri} size={44} />}
+                                {!!title && (
+                                    <AppText variant="strong" style={styles.shrink}>
+                                        {title}
+                                    </AppText>
+                                )}
+                                {!!imageUri && layout === 'tiles' && <Picture uri={imageUri} size={44} />}
+                                {!!text && (
+                                    <AppText
+                                        variant={layout === 'lines' ? 'body' : 'small'}
+                                        center={layout === 'tiles'}
+                                        style={styles.shrink}
+                                    >
+                                        {text}
+                                    </AppText>
+                                )}
+                            </View>
+                        ))}
+                    </View>
+                </Stack>
+            ))}
+            <AppText variant="small" color="quietInk">
+                {familyFootnote(report)}
+            </AppText>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    page: { gap: spacing.lg },
+    shrink: { flexShrink: 1 },
+    items: { gap: spacing.sm },
+    across: { flexDirection: 'row', flexWrap: 'wrap' },
+    lines: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    chips: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+        maxWidth: '100%',
+        paddingRight: spacing.sm,
+    },
+    tiles: {
+        flexGrow: 1,
+        flexBasis: 88,
+        alignItems: 'center',
+        gap: spacing.xs,
+        padding: spacing.sm,
+        borderRadius: radius.tile,
+        borderWidth: 1,
+        borderColor: colors.cardBorder,
+    },
+});
