@@ -1,0 +1,117 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { button, expect, field, heading, launch, leave, setUpClass, shown, tap, test } from './support/app';
+import { liveWeek, returnAt } from './support/lived-week';
+import { addStarterDay, openBuilder, taskRow } from './support/plan';
+import { tapAndSave } from './support/rotation';
+
+const CHARTS = [
+    'Tasks done each day. Mon: 75%, Day 1, 3 of 4. Tue: 67%, Day 2, 2 of 3, 1 excused. Wed: —, No school. ' +
+        'Thu: —, Day 3, Away. Fri: 100%, Day 1, 4 of 4.',
+    'Messages each day. Mon: 1, 3 taps. Tue: 1, 2 taps. Wed: 0, 0 taps. Thu: 0, 0 taps. Fri: 1, 2 taps.',
+    'Moods chosen. happy: 2. okay: 0. sad: 1. angry: 0. tired: 0.',
+    'Points earned each day. Mon: 6. Tue: 5. Wed: 0. Thu: 0. Fri: 9, 5 spent.',
+    'Writing, 1 of 3. Mon not done, Tue not done, Thu excused, Fri done',
+    'Math, 3 of 3. Mon done, Tue with help, Thu excused, Fri done',
+    'Art, 2 of 2. Mon done, Tue excused, Thu excused, Fri done',
+];
+
+const FACTS = [
+    '9 of 11',
+    'Present 3 of 4 school days · 3 days in the total · 1 task excused',
+    '3 in messages · 3 taps',
+    'Cards per message: 2.3 on average, 3 at most',
+    'Opening 0 + earned 20 − spent 5 = closing 15',
+];
+
+const chart = (page: Page, name: string | RegExp) => page.getByRole('img', { name, exact: true });
+
+async function expectAccessible(page: Page) {
+    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+    expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+/** From the dashboard: checks the lived week's figures, and returns everything that its report says. */
+async function checkLivedWeek(page: Page) {
+    await tap(page, 'Reports', 'Previous week');
+    await expect(heading(page, 'Jan 4 – 10, 2027')).toBeVisible();
+    for (const name of CHARTS) await expect(chart(page, name)).toBeVisible();
+    for (const fact of [...FACTS, '82%']) await expect(shown(page, fact)).toBeVisible();
+    const tree = await page.locator('body').ariaSnapshot();
+    return tree.slice(tree.indexOf('Tasks done'), tree.indexOf('Save staff note'));
+}
+
+test('a lived week gives the figures worked out beforehand, and later edits leave them alone', async ({
+    page,
+}) => {
+    test.slow();
+    await liveWeek(page);
+    const before = await checkLivedWeek(page);
+    await expectAccessible(page);
+
+    await tap(page, 'Dashboard');
+    await openBuilder(page, 'Every day');
+    await taskRow(page, 'Math').click();
+    await field(page, 'Title').fill('Numbers');
+    await tap(page, 'Save', 'Delete Writing');
+    await expect(taskRow(page, 'Writing')).toBeHidden();
+    await tap(page, 'Dashboard', 'Rotation', '5', 'Change from today instead', 'Save rotation');
+    await expect(shown(page, 'Rotation saved')).toBeVisible();
+    await tap(page, 'Dashboard', 'AAC', 'Edit want');
+    await field(page, 'Label').fill('would like');
+    await tapAndSave(page, 'Save');
+    await tapAndSave(page, 'Dashboard', 'Rewards', 'Edit Bubbles', 'Delete');
+    await tap(page, 'Dashboard');
+
+    expect(await checkLivedWeek(page)).toBe(before);
+});
+
+test('staff settle and correct days from the report, write a note and follow a target', async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+    await launch(page, '2027-01-04T07:30');
+    await setUpClass(page);
+    await openBuilder(page);
+    await addStarterDay(page);
+    await leave(page);
+    await returnAt(page, '2027-01-07T08:00');
+
+    await tap(page, 'Reports', 'Class');
+    await expect(shown(page, '3 days have nothing recorded. 1 family page has no note.')).toBeVisible();
+    await expectAccessible(page);
+    await tap(page, /^Settle Tue/, 'Absent');
+    await expect(heading(page, 'Away')).toBeVisible();
+    await tap(page, 'Back', /^Settle Wed/, 'Device not used', 'Back', 'Teacher', /^Open Mon/);
+    await expectAccessible(page);
+    await tap(page, 'Correct this day', 'Done: Reading', 'Back');
+    await expect(heading(page, '8% · 1 of 12')).toBeVisible();
+    await expect(shown(page, /^done · marked by staff on Jan 7/)).toBeVisible();
+    await tap(page, 'Back');
+    await expect(
+        chart(
+            page,
+            'Tasks done each day. Mon: 8%, 1 of 12. Tue: —, Away. Wed: —, Device not used. Thu: 0%, 0 of 12, So far. Fri: —, To come.',
+        ),
+    ).toBeVisible();
+
+    await field(page, 'Staff note').fill('New seat from Monday');
+    await tap(page, 'Save staff note');
+    await expect(button(page, 'Save staff note')).toBeDisabled();
+    await tap(page, 'Previous week');
+    await expect(field(page, 'Staff note')).toHaveValue('');
+    await tap(page, 'This week');
+    await expect(field(page, 'Staff note')).toHaveValue('New seat from Monday');
+
+    await tap(page, 'Progress');
+    await field(page, 'First date').fill('2027-02-01');
+    await expect(shown(page, 'The last date must not be before the first.')).toBeVisible();
+    await field(page, 'First date').fill('2027-01-04');
+    await tap(page, 'Reading');
+    await expect(
+        shown(
+            page,
+            'From Jan 4, 2027 to Jan 7, 2027, Ari finished Reading on 1 of 1 occasions (100%), and met the target of 80% in 1 of 1 week with records.',
+        ),
+    ).toBeVisible();
+    await expectAccessible(page);
+});
