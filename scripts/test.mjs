@@ -19,6 +19,7 @@ run('npx prettier --check .');
 run('npm run -s lint');
 run('npm run -s types');
 run('npm run -s unit');
+run('npm run -s faults');
 run('npx expo export -p ios -p android --no-bytecode --output-dir build/phones');
 run('npm run -s build');
 run('npm run -s e2e');
