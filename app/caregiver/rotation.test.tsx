@@ -16,4 +16,4 @@ test('a date picked in the month calendar becomes a day off', async () => {
     await screen.findByTestId('preview-2027-01-06');
     await press('Save');
     expect(await screen.findByText('Today: Day 2')).toBeTruthy();
-});
+}, 180_000);

@@ -9,15 +9,18 @@ import WhoseRotation from '@/components/calendar/WhoseRotation';
 import Columns from '@/components/layout/Columns';
 import Stack from '@/components/layout/Stack';
 import StaffScreen from '@/components/layout/StaffScreen';
+import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useNow';
 import { useQuery } from '@/hooks/useQuery';
 import { useStudents } from '@/hooks/useStudents';
 import { pickDate } from '@/src/domain/calendar/selection';
 import { readOverview } from '@/src/services/calendar/overview';
-import type { DateRange } from '@/src/types/time';
+import { clearNotice } from '@/src/state/notice';
+import type { DateRange, LocalDate } from '@/src/types/time';
 
 export default function Rotation(): ReactElement {
     const today = useToday();
+    const { wide } = useLayout();
     const [studentId, setStudentId] = useState<string>();
     const [selected, setSelected] = useState<DateRange>();
     const student = useStudents().find(({ id }) => id === studentId);
@@ -25,25 +28,30 @@ export default function Rotation(): ReactElement {
     const selection = selected && (
         <SelectionBar range={selected} studentId={studentId} onDone={() => setSelected(undefined)} />
     );
+
+    function pick(date: LocalDate): void {
+        clearNotice();
+        setSelected(pickDate(selected, date));
+    }
+
+    const calendar = overview && (
+        <Stack key="calendar">
+            <TodayCard today={overview.today} next={overview.next} studentId={studentId} />
+            <MonthCard student={student} selected={selected} onPick={pick} />
+        </Stack>
+    );
+    const settings = overview && (
+        <Stack key="settings">
+            {!student && <ImportCard />}
+            <RotationCard key={studentId} overview={overview} student={student} />
+        </Stack>
+    );
+    // On a phone, a class with no rotation meets the form before an unnumbered calendar.
+    const formFirst = !wide && !student && !overview?.rotations.length;
     return (
         <StaffScreen title="Rotation" footer={selection}>
             <WhoseRotation studentId={studentId} onChange={setStudentId} />
-            {overview && (
-                <Columns weights={[6, 5]}>
-                    <Stack>
-                        <TodayCard today={overview.today} next={overview.next} studentId={studentId} />
-                        <MonthCard
-                            student={student}
-                            selected={selected}
-                            onPick={(date) => setSelected(pickDate(selected, date))}
-                        />
-                    </Stack>
-                    <Stack>
-                        {!student && <ImportCard />}
-                        <RotationCard key={studentId} overview={overview} student={student} />
-                    </Stack>
-                </Columns>
-            )}
+            <Columns weights={[6, 5]}>{formFirst ? [settings, calendar] : [calendar, settings]}</Columns>
         </StaffScreen>
     );
 }

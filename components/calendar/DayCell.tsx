@@ -65,7 +65,8 @@ export default function DayCell({ date }: Props): ReactElement | null {
                     color={selected ? 'accent' : closed ? 'danger' : 'ink'}
                     numberOfLines={1}
                     maxFontSizeMultiplier={1.4}
-                    style={styles.label}
+                    center
+                    style={[styles.label, short.length > 4 && styles.long]}
                 >
                     {short}
                 </AppText>
@@ -84,7 +85,8 @@ const styles = StyleSheet.create({
         borderWidth: 2,
         borderColor: 'transparent',
     },
-    label: { maxWidth: '100%', lineHeight: 24 },
+    label: { alignSelf: 'stretch', marginHorizontal: -3, lineHeight: 24 },
+    long: { fontSize: 13, letterSpacing: -0.3 },
     school: { backgroundColor: colors.dimmed },
     changed: { backgroundColor: colors.infoGround },
     closed: { backgroundColor: colors.dangerGround },

@@ -15,6 +15,22 @@ const DETOUR_DAYS = 2;
 /** Opening and exam days stand in a list of letters as short codes, such as S or Y1. */
 const DAY_CODE = /^[A-Z]{1,3}\d?$|^(?:day )?0$/i;
 
+/** A date this far from every other is a mistyped year, and must not move the start or the end. */
+const STRAY_DAYS = 60;
+
+function withoutStrays(listed: readonly CalendarEntry[]): CalendarEntry[] {
+    return listed.filter(({ date }, index) =>
+        [listed[index - 1], listed[index + 1]].some(
+            (other) => other && Math.abs(daysBetween(date, other.date)) < STRAY_DAYS,
+        ),
+    );
+}
+
+/** Whether a code such as "DPL" holds the day's letter, as schools write a lettered day with other bells. */
+function holdsLetter({ title }: CalendarEntry, dayNumber: number): boolean {
+    return DAY_CODE.test(title) && title.includes(String.fromCharCode(64 + dayNumber));
+}
+
 function weekdaysOf(dates: readonly LocalDate[], span: number): number[] {
     if (span < 14) return MONDAY_TO_FRIDAY;
     const weekdays = dates.map(weekdayOf);
@@ -58,7 +74,7 @@ export function inferRotation(
     entries: readonly CalendarEntry[],
     closed: ReadonlySet<LocalDate>,
 ): InferredRotation | undefined {
-    const listed = entries.filter(({ kind }) => kind === 'rotation');
+    const listed = withoutStrays(entries.filter(({ kind }) => kind === 'rotation'));
     const numbers = new Map<LocalDate, number>();
     for (const { date, dayNumber = 1 } of listed) if (!numbers.has(date)) numbers.set(date, dayNumber);
     const days = [...numbers].map(([date, dayNumber]): NumberedDate => ({ date, dayNumber }));
@@ -79,15 +95,22 @@ export function inferRotation(
 
     // A date that has a number and is closed all the same has used that number up.
     const lost = new Set([...numbers.keys()].filter((date) => closed.has(date)));
+    const lettered = new Set<LocalDate>();
     const resets: NumberedDate[] = [];
     const manualOverrides: NumberedDate[] = [];
     let expected = first.dayNumber;
     days.forEach((day, index) => {
         if (day.dayNumber !== expected) {
             const gap = gaps.filter((date) => (days[index - 1]?.date ?? '') < date && date < day.date);
+            const open = gap.filter((date) => !isOff(date));
+            const isLettered = (date: LocalDate, by: number): boolean =>
+                entries.some((entry) => entry.date === date && holdsLetter(entry, step(expected, by)));
             const ahead = days.slice(index + 1, index + 1 + DETOUR_DAYS);
             if (gap.every(isOff) && step(expected, gap.length) === day.dayNumber) {
                 gap.forEach((date) => lost.add(date));
+                expected = day.dayNumber;
+            } else if (open.every(isLettered) && step(expected, open.length) === day.dayNumber) {
+                open.forEach((date) => lettered.add(date));
                 expected = day.dayNumber;
             } else if (ahead.some(({ dayNumber }, by) => dayNumber === step(expected, by + 1))) {
                 if (!lost.has(day.date)) manualOverrides.push(day);
@@ -106,7 +129,7 @@ export function inferRotation(
         dayNames: namesOf(listed, dayCount),
         skippedDates: gaps.filter((date) => isOff(date) && !lost.has(date)),
         lostDates: [...lost].sort(),
-        noCycleDates: gaps.filter((date) => !isOff(date)),
+        noCycleDates: gaps.filter((date) => !isOff(date) && !lettered.has(date)),
         extraDates: [...numbers.keys()].filter((date) => !isUsual(date)),
     };
 }

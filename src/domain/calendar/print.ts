@@ -11,7 +11,7 @@ section { break-inside: avoid; }
 section + section { break-before: page; }
 h1 { margin: 0; font-size: 28pt; }
 p { margin: 2pt 0 12pt; font-size: 12pt; }
-table { width: 100%; table-layout: fixed; border-collapse: collapse; }
+table { width: 99.5%; table-layout: fixed; border-collapse: collapse; }
 th { padding: 5pt; font-size: 11pt; }
 td { height: 92pt; padding: 5pt; border: 0.75pt solid; vertical-align: top; font-size: 11pt; }
 td:empty { border: none; }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import type { CalendarEntry, RotationConfig } from '../../types/calendar';
 import { datesIn, shiftDate, weekdayOf } from '../time/dates';
+import { readCalendarFile } from './file/read';
 import { inferRotation } from './infer';
 import { dayNumberOn, isInSession } from './rotation';
 import { pickDate } from './selection';
@@ -103,6 +104,15 @@ test('inference tells a lost day, a one-off and a restart apart', () => {
     };
     const inferred = inferRotation(listOf({ ...base, dayCount: 6, ...special }), new Set());
     expect(inferred).toMatchObject({ ...special, dayCount: 6, startDate: MONDAY, endDate: undefined });
+});
+
+test('inference passes over a mistyped year, and counts a code that holds its day’s letter', () => {
+    const entries = readCalendarFile(
+        '2026-01-08,B\n2027-01-04,A\n2027-01-05,BPL\n2027-01-06,C\n2027-01-07,A',
+    );
+    const inferred = inferRotation(entries, new Set());
+    expect(inferred).toMatchObject({ startDate: MONDAY, resets: [], noCycleDates: [] });
+    expect(dayNumberOn(inferred!, '2027-01-05')).toBe(2);
 });
 
 test('two taps make a range in either order, and a third starts again', () => {

@@ -61,7 +61,7 @@ export function draftImport(
     const numbered = rotation
         ? entries.filter(({ kind }) => kind === 'rotation').map(({ date }) => date)
         : [];
-    const replaced = rotation ? takeRotation(db, rotation, numbered.at(-1) ?? '') : [];
+    const replaced = rotation ? takeRotation(db, rotation, rotation.endDate ?? numbered.at(-1) ?? '') : [];
     const off = daysOff(db);
     markClassDates(
         db,
