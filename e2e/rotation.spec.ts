@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { button, expect, field, heading, launch, setUpClass, shown, tap, test, unlock } from './support/app';
@@ -139,4 +139,12 @@ test('a published year entered through the screen shows its published numbers', 
     for (const date of Object.keys(published).filter((one) => one.startsWith('2027-05'))) {
         await expectDay(page, date, `Day ${published[date]}$`);
     }
+});
+
+test('Print month prints the month shown', async ({ page }) => {
+    await startClass(page);
+    await tap(page, 'Rotation', 'Next month', 'Print month');
+    const printed = page.frameLocator('iframe');
+    await expect(printed.locator('h1')).toHaveText('February 2027');
+    await expect(printed.locator('td').first()).toHaveText('1Day 3');
 });

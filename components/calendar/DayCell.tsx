@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
         borderWidth: 2,
         borderColor: 'transparent',
     },
-    label: { alignSelf: 'stretch', marginHorizontal: -3, lineHeight: 24 },
+    label: { alignSelf: 'stretch', lineHeight: 24 },
     long: { fontSize: 13, letterSpacing: -0.3 },
     school: { backgroundColor: colors.dimmed },
     changed: { backgroundColor: colors.infoGround },
