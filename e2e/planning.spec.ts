@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { button, expect, field, launch, setUpClass, shown, tap, test, unlock } from './support/app';
-import { addStarterDay, addTask, openBuilder, taskLines, taskRow } from './support/plan';
+import { addStarterDay, addTask, giveClassStarterDay, openBuilder, taskLines, taskRow } from './support/plan';
 import { importYear, markHoliday, markSnowDay, setRotation } from './support/rotation';
 
 const CLASS = ['Ari', 'Bo', 'Cam', 'Dev', 'Eli', 'Fay', 'Gus', 'Hana', 'Ivy'];
@@ -168,4 +168,34 @@ test('A date is previewed as the student will see it', async ({ page }) => {
     await expect(shown(page, 'Swimming')).toBeHidden();
     await tap(page, 'Day after');
     await expect(shown(page, 'Swimming')).toBeVisible();
+});
+
+test('Skip and Insert now change today and leave the template alone', async ({ page }) => {
+    await start(page, ['Ari', 'Bo']);
+    await giveClassStarterDay(page);
+    await openBuilder(page);
+    await tap(page, 'Skip', 'Math', /^Apply to/);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await tap(page, 'Insert now', 'Fire drill', /^Apply to/);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(taskRow(page, 'Math')).toBeVisible();
+    await expect(taskRow(page, 'Fire drill')).toBeHidden();
+    await tap(page, 'Today only');
+    await expect(taskRow(page, 'Fire drill')).toBeVisible();
+    await expect(taskRow(page, 'Math')).toBeHidden();
+});
+
+test('A choice task needs two choices', async ({ page }) => {
+    await start(page);
+    await openBuilder(page);
+    await tap(page, 'Add task');
+    await field(page, 'Title').fill('Choice time');
+    await tap(page, 'Add choice');
+    await field(page, 'Choice 1').fill('Blocks');
+    await tap(page, 'Save');
+    await expect(shown(page, 'Offer 2 to 4 choices, or none.')).toBeVisible();
+    await tap(page, 'Add choice');
+    await field(page, 'Choice 2').fill('Puzzle');
+    await tap(page, 'Save');
+    await expect.poll(() => taskLines(page)).toEqual(['Choice time, 8:15 – 8:30 · 2 choices']);
 });
