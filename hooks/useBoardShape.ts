@@ -23,7 +23,9 @@ export function useBoardShape(): BoardShape {
     const extraLarge = useActiveStudent()?.supports.targets === 'extraLarge';
     const least = extraLarge ? target.extraLarge : target.student;
     const across = width - left - right - 2 * spacing.lg;
-    const down = height - top - bottom - AROUND_CARDS[wide ? 'wide' : 'narrow'] - (least - target.student);
+    // The header, the strip's buttons, the tabs and the page buttons all grow with the targets.
+    const grown = 4 * (least - target.student);
+    const down = height - top - bottom - AROUND_CARDS[wide ? 'wide' : 'narrow'] - grown;
     const columns = (extraLarge ? 3 : 4) * (wide ? 2 : 1);
     const rows = wide || down >= 4 * (least + spacing.md) ? 4 : 3;
     const cardWidth = across / columns - spacing.xs;
@@ -32,6 +34,6 @@ export function useBoardShape(): BoardShape {
         rows,
         cardWidth,
         cardHeight: Math.max(least, Math.min(down / rows - spacing.xs, cardWidth * 1.5)),
-        tabs: Math.floor(across / (wide ? 88 : 70)),
+        tabs: Math.floor((across + spacing.xs) / (least + (wide ? spacing.xxl : spacing.xs))),
     };
 }

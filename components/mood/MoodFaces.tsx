@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from '@/components/controls/AppText';
 import Icon from '@/components/controls/Icon';
-import Tile from '@/components/controls/Tile';
 import Grid from '@/components/layout/Grid';
+import StudentTouch from '@/components/schedule/StudentTouch';
 import { useLayout } from '@/hooks/useLayout';
 import { moods } from '@/src/data/moods';
 import { colors, radius, spacing } from '@/src/theme';
@@ -18,28 +19,34 @@ export default function MoodFaces({ chosen, onChoose }: Props): ReactElement {
     return (
         <Grid columns={wide ? 5 : 3} gap="sm">
             {moods.map((face) => (
-                <Tile
+                <StudentTouch
                     key={face.mood}
-                    large
-                    title={face.mood}
-                    picture={
-                        <View style={styles.face}>
-                            <View style={styles.features} />
-                            <Icon name={face.icon} size={size} color="accent" />
-                        </View>
-                    }
+                    label={face.mood}
                     onPress={() => onChoose(face)}
                     style={[styles.tile, face.mood === chosen && styles.chosen]}
-                />
+                >
+                    <View>
+                        <View style={styles.features} />
+                        <Icon name={face.icon} size={size} color="accent" />
+                    </View>
+                    <AppText variant="title">{face.mood}</AppText>
+                </StudentTouch>
             ))}
         </Grid>
     );
 }
 
 const styles = StyleSheet.create({
-    tile: { borderWidth: 3 },
+    tile: {
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingVertical: spacing.md,
+        borderWidth: 3,
+        borderRadius: radius.tile,
+        borderColor: colors.cardBorder,
+        backgroundColor: colors.card,
+    },
     chosen: { borderColor: colors.ink, backgroundColor: colors.infoGround },
-    face: { marginTop: spacing.xs },
     // The icon's eyes and mouth are holes, and this shows through them.
     features: { position: 'absolute', inset: '8%', borderRadius: radius.pill, backgroundColor: colors.ink },
 });

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/controls/AppText';
-import Button from '@/components/controls/Button';
-import Touchable from '@/components/controls/Touchable';
 import Card from '@/components/layout/Card';
 import Row from '@/components/layout/Row';
 import Stack from '@/components/layout/Stack';
 import Picture from '@/components/pictures/Picture';
+import StudentTouch from '@/components/schedule/StudentTouch';
+import BoardKey from '@/components/talk/BoardKey';
 import { useSpeech } from '@/hooks/useSpeech';
 import { counted } from '@/src/domain/text/words';
 import type { RewardOffer } from '@/src/services/rewards/read';
@@ -23,7 +23,7 @@ export default function OfferCard({ offer: { reward, state, short }, onAsk }: Pr
 
     return (
         <Card style={styles.card}>
-            <Touchable label={words} onPress={() => speak(words, [reward.imageUri])} style={styles.reward}>
+            <StudentTouch label={words} onPress={() => speak(words, [reward.imageUri])} style={styles.reward}>
                 <Picture uri={reward.imageUri} size={80} />
                 <Stack gap="xs" style={styles.fill}>
                     <AppText variant="title">{reward.name}</AppText>
@@ -32,10 +32,10 @@ export default function OfferCard({ offer: { reward, state, short }, onAsk }: Pr
                         <AppText variant="heading">{cost}</AppText>
                     </Row>
                 </Stack>
-            </Touchable>
+            </StudentTouch>
             {state === 'affordable' && (
-                <Button
-                    large
+                <BoardKey
+                    main
                     icon="hand"
                     title="Ask for this"
                     label={`Ask for this: ${reward.name}`}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/controls/AppText';
-import Touchable from '@/components/controls/Touchable';
 import Picture from '@/components/pictures/Picture';
+import StudentTouch from '@/components/schedule/StudentTouch';
 import { colors, radius, spacing } from '@/src/theme';
 import type { Card } from '@/src/types/talk';
 
@@ -21,7 +21,7 @@ export default function BoardCard({ card, color, width, height, onPress }: Props
     const long = card.label.length * LETTER_WIDTH > width - spacing.sm;
     const picture = Math.min(width - spacing.lg, height - (long ? 44 : 32));
     return (
-        <Touchable
+        <StudentTouch
             label={card.label}
             onPress={() => onPress(card)}
             style={[styles.card, { borderColor: color, minHeight: height }]}
@@ -36,7 +36,7 @@ export default function BoardCard({ card, color, width, height, onPress }: Props
             >
                 {card.label}
             </AppText>
-        </Touchable>
+        </StudentTouch>
     );
 }
 

@@ -2,14 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/controls/AppText';
-import IconButton from '@/components/controls/IconButton';
 import Row from '@/components/layout/Row';
 import Stack from '@/components/layout/Stack';
 import { useBoardShape } from '@/hooks/useBoardShape';
 import { pagesOf, runsOf } from '@/src/domain/talk/board';
-import { target } from '@/src/theme';
 import type { Card } from '@/src/types/talk';
 import BoardCard from './BoardCard';
+import BoardKey from './BoardKey';
 
 type Props = {
     slots: readonly (Card | undefined)[];
@@ -50,21 +49,11 @@ export default function CardPages({ slots, color, rows, onPress }: Props): React
             </Stack>
             {pages.length > 1 && (
                 <Row spread>
-                    <IconButton
-                        icon="arrow-left"
-                        label="Previous page"
-                        size={target.student}
-                        onPress={() => turn(-1)}
-                    />
+                    <BoardKey icon="arrow-left" label="Previous page" onPress={() => turn(-1)} />
                     <AppText variant="strong" aria-live="polite">
                         Page {page + 1} of {pages.length}
                     </AppText>
-                    <IconButton
-                        icon="arrow-right"
-                        label="Next page"
-                        size={target.student}
-                        onPress={() => turn(1)}
-                    />
+                    <BoardKey icon="arrow-right" label="Next page" onPress={() => turn(1)} />
                 </Row>
             )}
         </Stack>

@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/controls/AppText';
-import IconButton from '@/components/controls/IconButton';
-import Touchable from '@/components/controls/Touchable';
 import Row from '@/components/layout/Row';
 import Picture from '@/components/pictures/Picture';
+import StudentTouch from '@/components/schedule/StudentTouch';
 import { useBoardShape } from '@/hooks/useBoardShape';
 import { tabPictures } from '@/src/data/board';
 import { runsOf } from '@/src/domain/talk/board';
-import { colors, radius, target } from '@/src/theme';
+import { colors, radius } from '@/src/theme';
 import type { BoardTab } from '@/src/types/talk';
+import BoardKey from './BoardKey';
 
 type Props = { tabs: readonly BoardTab[]; openId: string; onOpen: (categoryId: string) => void };
 
@@ -29,7 +29,7 @@ export default function CategoryTabs({ tabs, openId, onOpen }: Props): ReactElem
                     if (!tab) return <View key={place} style={styles.gap} />;
                     const { id, name, color } = tab.category;
                     return (
-                        <Touchable
+                        <StudentTouch
                             key={id}
                             role="tab"
                             label={name}
@@ -41,17 +41,12 @@ export default function CategoryTabs({ tabs, openId, onOpen }: Props): ReactElem
                             <AppText variant="small" numberOfLines={1} style={styles.name}>
                                 {name}
                             </AppText>
-                        </Touchable>
+                        </StudentTouch>
                     );
                 })}
             </Row>
             {!fits && (
-                <IconButton
-                    icon="ellipsis"
-                    label="Other categories"
-                    size={target.student}
-                    onPress={() => setTurned(turned + 1)}
-                />
+                <BoardKey icon="ellipsis" label="Other categories" onPress={() => setTurned(turned + 1)} />
             )}
         </Row>
     );
@@ -61,7 +56,6 @@ const styles = StyleSheet.create({
     gap: { flex: 1, marginHorizontal: 3 },
     tab: {
         flex: 1,
-        minHeight: target.student,
         alignItems: 'center',
         justifyContent: 'center',
         borderWidth: 3,

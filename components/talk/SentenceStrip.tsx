@@ -2,15 +2,13 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/controls/AppText';
-import Button from '@/components/controls/Button';
-import Icon from '@/components/controls/Icon';
-import Tile from '@/components/controls/Tile';
 import Row from '@/components/layout/Row';
 import Picture from '@/components/pictures/Picture';
 import { useLayout } from '@/hooks/useLayout';
 import { clearStrip, removeLastCard } from '@/src/state/strip';
-import { colors, radius, spacing, target } from '@/src/theme';
+import { colors, radius, spacing } from '@/src/theme';
 import type { Card } from '@/src/types/talk';
+import BoardKey from './BoardKey';
 
 type Props = { cards: readonly Card[]; onSpeak: () => void };
 
@@ -36,25 +34,16 @@ export default function SentenceStrip({ cards, onSpeak }: Props): ReactElement {
                 </ScrollView>
             </View>
             <Row>
-                <Button
-                    large
-                    title="Speak"
+                <BoardKey
+                    main
                     icon="volume-high"
+                    label="Speak"
+                    title="Speak"
                     onPress={onSpeak}
                     style={!wide && styles.grow}
                 />
-                <Tile
-                    title="Backspace"
-                    picture={<Icon name="delete-left" size={24} />}
-                    onPress={removeLastCard}
-                    style={styles.key}
-                />
-                <Tile
-                    title="Clear"
-                    picture={<Icon name="broom" size={24} />}
-                    onPress={clearStrip}
-                    style={styles.key}
-                />
+                <BoardKey icon="delete-left" label="Backspace" title="Backspace" onPress={removeLastCard} />
+                <BoardKey icon="broom" label="Clear" title="Clear" onPress={clearStrip} />
             </Row>
         </View>
     );
@@ -73,5 +62,4 @@ const styles = StyleSheet.create({
     },
     words: { minHeight: 72, alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.md },
     word: { alignItems: 'center' },
-    key: { flexGrow: 0, minWidth: 72, minHeight: target.student, gap: 2, paddingVertical: 0 },
 });

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/controls/AppText';
 import Icon from '@/components/controls/Icon';
-import Touchable from '@/components/controls/Touchable';
 import Picture from '@/components/pictures/Picture';
+import StudentTouch from '@/components/schedule/StudentTouch';
 import { useSpeech } from '@/hooks/useSpeech';
 import { colors, radius, spacing } from '@/src/theme';
 
@@ -15,7 +15,7 @@ export default function SpokenLine({ title, detail, pictures }: Props): ReactEle
     const speak = useSpeech();
     const words = detail ? `${title}. ${detail}` : title;
     return (
-        <Touchable
+        <StudentTouch
             label={words}
             aria-live="polite"
             onPress={() => speak(words, pictures)}
@@ -33,7 +33,7 @@ export default function SpokenLine({ title, detail, pictures }: Props): ReactEle
                 {!!detail && <AppText color="onDeep">{detail}</AppText>}
             </View>
             <Icon name="volume-high" size={22} color="accent" />
-        </Touchable>
+        </StudentTouch>
     );
 }
 
