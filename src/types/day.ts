@@ -87,7 +87,8 @@ export type DayEdit =
     | { kind: 'lateStart'; minutes: number; squeeze?: boolean }
     | { kind: 'earlyFinish'; time: LocalTime }
     | { kind: 'useDay'; name: string; tasks: Task[] }
-    | { kind: 'byHand'; put: Task[]; removed: string[] };
+    /** `targets` holds, by id, the tasks that were already there, to find them in another day's list. */
+    | { kind: 'byHand'; put: Task[]; removed: string[]; targets?: (Target & { id: string })[] };
 
 /** What staff ask for. A template is named by its number, since each student has their own. */
 export type Wish =

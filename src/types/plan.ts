@@ -29,7 +29,13 @@ export type Task = Pictured & {
 };
 
 /** What the plan holds for one student on one date, before the layers are put together. */
-export type PlanLayers = { template: Task[]; weekday: Task[]; finishBy?: LocalTime };
+export type PlanLayers = {
+    template: Task[];
+    weekday: Task[];
+    finishBy?: LocalTime;
+    /** Every day stands in for the rotation day's empty template. */
+    standIn?: boolean;
+};
 
 /** A row holds from one date until another, which is excluded. */
 export type Dated = { id: string; from: LocalDate; until?: LocalDate };

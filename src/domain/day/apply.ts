@@ -110,7 +110,23 @@ function runOtherDay(step: Step, tasks: readonly Task[]): Slot[] {
         .reduce(insertByTime, withEnds(slots));
 }
 
-function editByHand(step: Step, { put, removed }: EditOf<'byHand'>): Slot[] {
+/** On a day that has switched to another list, an edit goes to the same activity, or else is dropped. */
+function aimedAt(slots: readonly Slot[], edit: EditOf<'byHand'>): { put: Task[]; removed: string[] } {
+    const idsFor = (id: string): string[] => {
+        const target = edit.targets?.find((one) => one.id === id);
+        if (!target || slots.some((slot) => slot.id === id)) return [id];
+        const twin = findTarget(slots, target);
+        return twin ? [twin.id] : [];
+    };
+    return {
+        put: edit.put.flatMap((task) => idsFor(task.id).map((id) => ({ ...task, id }))),
+        removed: edit.removed.flatMap(idsFor),
+    };
+}
+
+function editByHand(step: Step, edit: EditOf<'byHand'>): Slot[] | undefined {
+    const { put, removed } = aimedAt(step.slots, edit);
+    if (!put.length && !removed.length) return undefined;
     let slots = step.slots.map((slot) =>
         step.isOpen(slot) && removed.includes(slot.id) ? { ...slot, change: step.flag('cancelled') } : slot,
     );

@@ -10,7 +10,7 @@ export type Replay = { slots: Slot[]; applied: DayChange[]; basis: string };
 /** Lays a day's changes over its plan, in the order in which they were made. */
 export function replayDay(record: DayRecord, marks: readonly TaskCompletion[]): Replay {
     let slots: Slot[] = layDay(record.layers);
-    let basis = String(record.school.dayNumber);
+    let basis = String(record.layers.standIn ? null : record.school.dayNumber);
     const applied: DayChange[] = [];
     for (const change of record.changes) {
         const earlier = marks.filter((mark) => change.finished.includes(mark.taskId));

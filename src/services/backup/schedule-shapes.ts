@@ -65,7 +65,7 @@ const edits: Record<DayEdit['kind'], Check> = {
     lateStart: shape({ minutes: number }),
     earlyFinish: shape({ time }),
     useDay: shape({ name: text, tasks }),
-    byHand: shape({ put: tasks, removed: listOf(text) }),
+    byHand: shape({ put: tasks, removed: listOf(text), targets: optional(listOf(target)) }),
 };
 const edit: Check = (value) =>
     isObject(value) && Object.entries(edits).some(([kind, check]) => kind === value.kind && check(value));
@@ -102,7 +102,12 @@ export const scheduleShapes = {
     days: shape<DayRecord>({
         id: date,
         school: shape<SchoolDay>({ inSession: flag, dayNumber: nullable(whole(1)), label: nullable(text) }),
-        layers: shape<PlanLayers>({ template: tasks, weekday: tasks, finishBy: optional(time) }),
+        layers: shape<PlanLayers>({
+            template: tasks,
+            weekday: tasks,
+            finishBy: optional(time),
+            standIn: optional(flag),
+        }),
         changes: listOf(
             shape<DayChange>({
                 id: text,

@@ -2,6 +2,7 @@ import { describeAbsence } from '../../domain/day/absence';
 import { describeEdit } from '../../domain/day/describe';
 import { problemWithAbsence, problemWithEdit } from '../../domain/day/problems';
 import { counted, tidyText } from '../../domain/text/words';
+import { shiftDate } from '../../domain/time/dates';
 import { ofStudent } from '../../storage/collections';
 import { transact } from '../../storage/current';
 import type { Absence, DayEdit, Wish } from '../../types/day';
@@ -73,13 +74,22 @@ export function draftChange(db: Draft, asked: ChangeRequest): ChangeResult {
     return { id, studentIds, text: `${texts.get(first)} for ${whom}` };
 }
 
+/** The days away that have passed, and that come before the date, stay on record. */
+function endAbsence(db: Draft, studentId: string, absenceId: string, date: LocalDate): void {
+    const absences = ofStudent('absences', studentId);
+    const absence = db.get(absences, absenceId);
+    if (!absence) return;
+    const to = shiftDate(date < db.now.date ? date : db.now.date, -1);
+    if (to < absence.from) db.delete(absences, absenceId);
+    else if (to < absence.to) db.put(absences, { ...absence, to, toTime: undefined });
+}
+
 /** Takes back a change or an absence for everyone that it reached. Marks made since are kept. */
 export async function undoChange(date: LocalDate, changeId: string, onlyFor?: string): Promise<Saved> {
     return transact((db) => {
         for (const { id: studentId } of readStudents(db)) {
             if (onlyFor && onlyFor !== studentId) continue;
-            const absences = ofStudent('absences', studentId);
-            if (db.get(absences, changeId)) db.delete(absences, changeId);
+            endAbsence(db, studentId, changeId, date);
             const record = readDayRecord(db, studentId, date);
             const changes = record.changes.filter(({ id }) => id !== changeId);
             if (changes.length < record.changes.length) storeDay(db, studentId, { ...record, changes });

@@ -1,6 +1,6 @@
 import { describeEdit } from '../../domain/day/describe';
 import { replayDay } from '../../domain/day/replay';
-import { isCancelled, plainTask } from '../../domain/day/slots';
+import { isCancelled, plainTask, targetOf } from '../../domain/day/slots';
 import { ofMonth, ofStudent } from '../../storage/collections';
 import type { DayChange, DayEdit, DayRecord } from '../../types/day';
 import type { Task } from '../../types/plan';
@@ -68,7 +68,8 @@ export function editDayOnly(
     date: LocalDate,
     edit: (tasks: Task[]) => Task[],
 ): void {
-    const running = readDay(db, studentId, date).tasks.filter((task) => !isCancelled(task));
+    const { tasks } = readDay(db, studentId, date);
+    const running = tasks.filter((task) => !isCancelled(task));
     const before = running.map(plainTask);
     const after = edit(before).map(plainTask);
     const finished = new Set(readMarks(db, studentId, date).map((mark) => mark.taskId));
@@ -81,5 +82,8 @@ export function editDayOnly(
     if (touched.every((id) => finished.has(id))) {
         throw new Error('A finished task stays as it is. Undo its mark first.');
     }
-    addChange(db, studentId, date, { id: db.newId(), edit: { kind: 'byHand', put, removed } });
+    const targets = running
+        .filter(({ id }) => touched.includes(id))
+        .map((task) => ({ ...targetOf(tasks, task), id: task.id }));
+    addChange(db, studentId, date, { id: db.newId(), edit: { kind: 'byHand', put, removed, targets } });
 }

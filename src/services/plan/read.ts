@@ -47,5 +47,6 @@ export function readPlanLayers(
         .filter((row) => row.weekdays.includes(day) && holdsOn(row, date));
     const weekday = inTimeOrder(rows.map((row) => row.task));
     const finishBy = readEarlyFinish(db, studentId, day, date);
-    return finishBy ? { template, weekday, finishBy } : { template, weekday };
+    const standIn = school.dayNumber !== null && !own.length;
+    return { template, weekday, ...(finishBy && { finishBy }), ...(standIn && { standIn }) };
 }

@@ -9,6 +9,7 @@ import type { Reach, TaskForm, WeekdayRow } from '../../types/plan';
 import type { Draft, Saved } from '../../types/store';
 import type { LocalDate, LocalTime } from '../../types/time';
 import { releasePhotos, rememberActivity } from './activities';
+import { readWeekdayTasks } from './lists';
 import { editPlan, endRows, firstDateOf, type Lapsed } from './write';
 
 export type WeekdayTaskForm = TaskForm &
@@ -47,6 +48,18 @@ function endWeekdayTask(db: Draft, studentId: string, taskId: string, date: Loca
     endRows(db, ofStudent('weekdayTasks', studentId), date, (row) => row.task.id === taskId);
 }
 
+/** Drops the newest version if it has not started. The one before it then runs as long as that would have. */
+function dropUnstarted(db: Draft, studentId: string, taskId: string): void {
+    const collection = ofStudent('weekdayTasks', studentId);
+    const newest = readWeekdayTasks(db, studentId, db.now.date).find(({ task }) => task.id === taskId);
+    if (!newest || newest.from <= db.now.date) return;
+    db.delete(collection, newest.id);
+    const earlier = db
+        .list(collection)
+        .find(({ task, until }) => task.id === taskId && until === newest.from);
+    if (earlier) db.put(collection, { ...earlier, until: newest.until });
+}
+
 /** Gives each student the weekday task. With `taskId`, it replaces that one from its first date. */
 export async function saveWeekdayTask(form: WeekdayTaskForm, taskId?: string): Promise<Saved<Lapsed>> {
     requireValid(weekdayTaskSchema, form);
@@ -58,6 +71,7 @@ export async function saveWeekdayTask(form: WeekdayTaskForm, taskId?: string): P
         return form.studentIds.flatMap((studentId) =>
             editPlan(db, studentId, form, () => {
                 const task = taskOf(form, taskId ?? db.newId(), activity.id);
+                dropUnstarted(db, studentId, task.id);
                 endWeekdayTask(db, studentId, task.id, from);
                 db.put(ofStudent('weekdayTasks', studentId), {
                     id: db.newId(),

@@ -40,6 +40,21 @@ export function editPlan(db: Draft, studentId: string, reach: Reach, work: () =>
     );
 }
 
+/**
+ * Leaves out the new tasks whose time has passed. A template that takes over from Every day keeps the
+ * activities that Every day had, so that the one a student is on does not vanish.
+ */
+function inTimeForToday(db: Draft, studentId: string, before: Task[], after: Task[]): Task[] {
+    const inTime = after.filter(
+        (task) => task.startTime >= db.now.time || before.some(({ id }) => id === task.id),
+    );
+    if (before.length || !inTime.length) return inTime;
+    const running = readTemplate(db, studentId, null, db.now.date);
+    return after.filter(
+        (task) => inTime.includes(task) || running.some(({ activityId }) => activityId === task.activityId),
+    );
+}
+
 /** Edits a template on its first date and in every later version. Call it inside `editPlan`. */
 export function writeTemplate(db: Draft, target: PlanTarget, edit: ListEdit): void {
     const { studentId, dayNumber } = target;
@@ -60,12 +75,9 @@ export function writeTemplate(db: Draft, target: PlanTarget, edit: ListEdit): vo
         .sort()
         .map((from) => {
             const before = readTemplate(db, studentId, dayNumber, from);
-            const tooLate = (task: Task): boolean =>
-                underWay &&
-                from === start &&
-                task.startTime < db.now.time &&
-                !before.some(({ id }) => id === task.id);
-            return { from, tasks: inTimeOrder(edit(before).filter((task) => !tooLate(task))) };
+            const after = edit(before);
+            const tasks = underWay && from === start ? inTimeForToday(db, studentId, before, after) : after;
+            return { from, tasks: inTimeOrder(tasks) };
         });
 
     const next = withVersions(rows, dayNumber, versions);
