@@ -11,6 +11,7 @@ import StaffScreen from '@/components/layout/StaffScreen';
 import PictureField from '@/components/pictures/PictureField';
 import BackupCard from '@/components/settings/BackupCard';
 import DeleteStudentDialog from '@/components/students/DeleteStudentDialog';
+import SupportsFields from '@/components/students/SupportsFields';
 import { useForm } from '@/hooks/useForm';
 import { useNav, useRouteParams } from '@/hooks/useNav';
 import { useStudents } from '@/hooks/useStudents';
@@ -70,6 +71,9 @@ export default function StudentEditor(): ReactElement {
                     {student && <ContactList studentId={student.id} />}
                     {!students.length && <BackupCard importOnly onImported={() => nav.goBack()} />}
                 </>
+                <Card label="Supports">
+                    <SupportsFields {...form.field('supports')} />
+                </Card>
             </Columns>
             {student && <Button kind="danger" title="Delete student" onPress={() => setDeleting(true)} />}
             {deleting && student && (

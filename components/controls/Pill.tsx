@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: spacing.sm,
         maxWidth: '100%',
-        paddingHorizontal: spacing.lg,
+        paddingHorizontal: spacing.md,
         paddingVertical: spacing.xs,
         borderRadius: radius.pill,
         borderWidth: 1,

@@ -6,9 +6,9 @@ import { useActiveStudent } from '@/hooks/useActiveStudent';
 import { useNav } from '@/hooks/useNav';
 import { target } from '@/src/theme';
 
-import Icon from '../controls/Icon';
 import IconButton from '../controls/IconButton';
 import Tile from '../controls/Tile';
+import Picture from '../pictures/Picture';
 import Header from './Header';
 import Screen from './Screen';
 
@@ -23,7 +23,7 @@ export default function StudentScreen({ label, title, ...rest }: Props): ReactEl
     const talk = (
         <Tile
             title="Talk"
-            picture={<Icon name="comment-dots" size={26} />}
+            picture={<Picture uri="symbol:talk" size={38} />}
             onPress={() => nav.navigate('Talk')}
             style={[styles.talk, { minWidth: size, minHeight: size }]}
         />

@@ -21,10 +21,10 @@ export default function FamilyView({ studentId, monday }: Props): ReactElement {
     return (
         <Narrow width={760}>
             <Row wrap>
-                <Button icon="pen" title="Note and highlights" onPress={() => setEditing(true)} />
+                <Button title="Note and highlights" onPress={() => setEditing(true)} />
                 <Button
                     kind="secondary"
-                    icon="hand-holding"
+
                     title="Hand over"
                     onPress={() => void perform(startHandOver(studentId, monday))}
                 />

@@ -19,7 +19,7 @@ import { formatRange, formatShortWeekday } from '../time/format';
 import { chartSvg, element, group, REPORT_CSS, type Draw, type Printable } from './markup';
 
 const CSS = `${REPORT_CSS}
-.figures, .halves { display: flex; gap: 12px; }
+.figures, .halves { display: flex; gap: 20px; }
 .figures { margin-top: 6px; gap: 6px; }
 .figures > div, .halves > div { flex: 1; min-width: 0; }
 .figures > div { padding: 5px 8px; border: 1px solid ${colors.controlBorder}; border-radius: 12px; }
@@ -29,10 +29,11 @@ const CSS = `${REPORT_CSS}
 .brief { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
 .grid { gap: 2px; border-top: 1px solid ${colors.divider}; }
 .mark { flex: none; width: 22px; text-align: center; }
+.halves > div:only-child .mark { width: 64px; }
 .count { flex: none; width: 58px; text-align: right; white-space: nowrap; }`;
 
 const WIDTH = 690;
-const HALF = 338;
+const HALF = 334;
 const TOP_CARDS = 10;
 const MOST_ACTIVITIES = 36;
 const MOST_CHANGES = 4;
@@ -88,15 +89,15 @@ function firstPage(report: WeekReport): string[] {
                 ]),
             ),
         ),
-        chart(completionSeries(days), WIDTH, 70),
+        chart(completionSeries(days), WIDTH, 110),
         ...lines([formatCoverage(report)]),
         ...lines(changes.slice(0, MOST_CHANGES), 'line'),
         leftOff(changes.length - MOST_CHANGES, 'changes'),
         element('h2', 'Patterns'),
         ...lines(patterns.length ? patterns.map(({ text }) => text) : [NO_PATTERNS]),
         group('halves', [
-            group('', [chart(messageSeries(days), HALF, 40), ...lines(talkFacts(report))]),
-            group('', [chart(pointsSeries(days), HALF, 40), ...lines(pointsFacts(report.points))]),
+            group('', [chart(messageSeries(days), HALF, 70), ...lines(talkFacts(report))]),
+            group('', [chart(pointsSeries(days), HALF, 70), ...lines(pointsFacts(report.points))]),
         ]),
     ];
 }
@@ -104,7 +105,7 @@ function firstPage(report: WeekReport): string[] {
 function secondPage(report: WeekReport, draw: Draw): string[] {
     const { shownDays: days, activities } = report;
     const shown = activities.slice(0, MOST_ACTIVITIES);
-    const split = shown.length > 16 ? Math.ceil(shown.length / 2) : shown.length;
+    const split = shown.length > 20 ? Math.ceil(shown.length / 2) : shown.length;
     const legend = (Object.keys(MARK_WORDS) as TaskMark[]).map(
         (mark) => `${MARK_SIGNS[mark]} ${MARK_WORDS[mark]}`,
     );
@@ -131,7 +132,7 @@ function secondPage(report: WeekReport, draw: Draw): string[] {
                 element('h2', 'Top cards'),
                 ...(cards.length ? cards : lines(['No cards were used.'])),
             ]),
-            group('', [chart(moodSeries(report.moods), HALF, 30), ...lines(moodLines, '')]),
+            group('', [chart(moodSeries(report.moods), HALF, 50), ...lines(moodLines, '')]),
         ]),
         report.staffNote ? element('h2', 'Staff note') + element('p', report.staffNote) : '',
     ];
