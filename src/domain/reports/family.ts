@@ -86,7 +86,8 @@ function comingDay({ date, school, changes }: ReportDay, isSafe: IsSafe): Coming
     return {
         date,
         text: school.inSession ? (school.label ?? 'School') : STATUS_WORDS.noSchool,
-        changes: changes
+        // A late start that became a snow day is no longer news.
+        changes: (school.inSession ? changes : [])
             .map((change) => change.text)
             .filter(isSafe)
             .slice(0, MAX_CHANGES),

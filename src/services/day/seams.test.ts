@@ -8,7 +8,8 @@ import { markDates, saveRotation } from '../calendar/edit';
 import { copyDay } from '../plan/copy';
 import { readWeekdayTasks } from '../plan/lists';
 import { saveWeekdayTask } from '../plan/weekdays';
-import { markAbsent, undoChange } from './changes';
+import { readWeekReport } from '../reports/read';
+import { applyChange, markAbsent, undoChange } from './changes';
 import { markTask } from './marks';
 import { editDayOnly } from './pin';
 import { readDay } from './read';
@@ -118,4 +119,28 @@ describe('putting off the first date of a weekday task', () => {
         expect(lines((await dayOn(TUESDAY)).tasks)).toEqual(['Speech 10:00-11:00']);
         expect(lines((await dayOn('2027-01-12')).tasks)).toEqual(['Speech 10:30-11:00']);
     });
+});
+
+it.each([
+    [undefined, []],
+    [MONDAY, ['Speech 08:00 open']],
+])('adds a weekday task at a time now past to today only if told to (%s)', async (firstDate, added) => {
+    await planDay(studentId, MORNING.slice(0, 1));
+    room.setClock(MONDAY, '13:00');
+    await finish('Reading');
+    const form = taskForm('Speech', '08:00', '08:30');
+    await saveWeekdayTask({ ...form, studentIds: [studentId], weekdays: [1], firstDate });
+    expect(await shown()).toEqual([...added, 'Reading 09:00 done']);
+    expect(lines((await dayOn('2027-01-11')).tasks)).toContain('Speech 08:00-08:30');
+});
+
+it('tells a family of no late start on a day that has since closed', async () => {
+    const date = '2027-01-11';
+    const nextMonday = (): Promise<unknown> =>
+        query((db) => readWeekReport(db, studentId, MONDAY, room.now()).family.nextWeek[0]);
+    await planDay(studentId, MORNING);
+    await applyChange({ date, studentIds: [studentId], wish: { kind: 'lateStart', minutes: 30 } });
+    expect(await nextMonday()).toMatchObject({ changes: [expect.stringContaining('late')] });
+    await markDates({ from: date, mark: { kind: 'skipped' } });
+    expect(await nextMonday()).toEqual({ date, text: 'No school', changes: [] });
 });

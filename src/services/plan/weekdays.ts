@@ -8,6 +8,7 @@ import { transact } from '../../storage/current';
 import type { Reach, TaskForm, WeekdayRow } from '../../types/plan';
 import type { Draft, Saved } from '../../types/store';
 import type { LocalDate, LocalTime } from '../../types/time';
+import { hasMarks } from '../day/read';
 import { releasePhotos, rememberActivity } from './activities';
 import { readWeekdayTasks } from './lists';
 import { editPlan, endRows, firstDateOf, type Lapsed } from './write';
@@ -60,6 +61,14 @@ function dropUnstarted(db: Draft, studentId: string, taskId: string): void {
     if (earlier) db.put(collection, { ...earlier, until: newest.until });
 }
 
+/** Once today has marks, a new task whose time has passed waits for tomorrow, unless staff name today. */
+function isTooLate(db: Draft, studentId: string, form: WeekdayTaskForm): boolean {
+    const { date, time } = db.now;
+    return (
+        !form.firstDate && form.lastDate !== date && form.startTime < time && hasMarks(db, studentId, date)
+    );
+}
+
 /** Gives each student the weekday task. With `taskId`, it replaces that one from its first date. */
 export async function saveWeekdayTask(form: WeekdayTaskForm, taskId?: string): Promise<Saved<Lapsed>> {
     requireValid(weekdayTaskSchema, form);
@@ -75,7 +84,7 @@ export async function saveWeekdayTask(form: WeekdayTaskForm, taskId?: string): P
                 endWeekdayTask(db, studentId, task.id, from);
                 db.put(ofStudent('weekdayTasks', studentId), {
                     id: db.newId(),
-                    from,
+                    from: !taskId && isTooLate(db, studentId, form) ? shiftDate(from, 1) : from,
                     until,
                     weekdays: [...form.weekdays].sort(),
                     task,
