@@ -7,6 +7,7 @@ import { studentOf } from '../../storage/collections';
 import { transact } from '../../storage/current';
 import type { Saved } from '../../types/store';
 import type { Student } from '../../types/students';
+import { forgetActivities } from './library';
 import { requireStudent } from './read';
 
 export type StudentForm = Pick<Student, 'name' | 'avatarUri' | 'speechRate' | 'supports'>;
@@ -39,6 +40,7 @@ export async function deleteStudent(studentId: string, typedName: string): Promi
     await transact((db) => {
         const { name } = requireStudent(db, studentId);
         if (nameKey(typedName) !== nameKey(name)) throw new Error(`Type ${name} to delete this student.`);
+        forgetActivities(db, studentId);
         db.delete('students', studentId);
         for (const collection of db.names()) {
             const owner = studentOf(collection);
