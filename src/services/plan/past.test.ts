@@ -5,7 +5,8 @@ import { taskForm } from '../../../testing/plan';
 import { datesIn, shiftDate, toTime } from '../../domain/time/dates';
 import { query } from '../../storage/current';
 import type { PlanTarget } from '../../types/plan';
-import { markTask } from '../day/marks';
+import { markDates, saveRotation } from '../calendar/edit';
+import { markTask, unmarkTask } from '../day/marks';
 import { readDay } from '../day/read';
 import { applyStarterDay, copyDay } from './copy';
 import { editEverywhere } from './everywhere';
@@ -27,6 +28,13 @@ const KINDS = [
     'endWeekday',
     'finish',
     'mark',
+    'miss',
+    'unmark',
+    'markDate',
+    'setNumber',
+    'editRotation',
+    'newRotation',
+    'ownRotation',
 ] as const;
 
 const steps = fc.array(
@@ -42,16 +50,28 @@ const steps = fc.array(
         minute: fc.integer({ min: 480, max: 900 }),
         pick: fc.nat(20),
     }),
-    { minLength: 8, maxLength: 25 },
+    { minLength: 15, maxLength: 30 },
 );
 
 type Step = typeof steps extends fc.Arbitrary<(infer S)[]> ? S : never;
+
+const DATE_MARKS = ['skipped', 'lost', 'noCycle', 'extra', 'usual'] as const;
+
+/** A rotation edit that would reach the past must be refused. Any other failure is a fault. */
+function allowRefusal(error: Error): void {
+    expect(error.message).toMatch(/^This would change days that have passed|^Another rotation starts/);
+}
 
 async function run(step: Step, studentIds: string[], today: string): Promise<unknown> {
     const { dayNumber, todayOnly, title, minute, pick } = step;
     const studentId = studentIds[step.student] ?? '';
     const from = shiftDate(today, step.offset);
-    const target: PlanTarget = { studentId, dayNumber, from, todayOnly: todayOnly || step.kind === 'mark' };
+    const target: PlanTarget = {
+        studentId,
+        dayNumber,
+        from,
+        todayOnly: todayOnly || ['mark', 'miss'].includes(step.kind),
+    };
     const form = taskForm(title, toTime(minute), toTime(minute + 25));
     const open = (await query((db) => readList(db, target, today))).filter(
         ({ state = 'open' }) => state === 'open',
@@ -59,7 +79,30 @@ async function run(step: Step, studentIds: string[], today: string): Promise<unk
     const [task, first] = [open[pick % open.length], open[0]];
     const [weekly] = await query((db) => readWeekdayTasks(db, studentId, today));
     const weekday = (pick % 5) + 1;
+    // Marking a past date is a correction, which is meant to change it.
+    const dates = { from: from < today ? today : from, switchToday: minute % 2 === 0 };
+    const rotation = { dayCount: (pick % 3) + 2, startDate: from, dayNames: [title] };
+    const { tasks } = await query((db) => readDay(db, studentId, today));
+    const marked = tasks.find(({ completion }) => completion);
     const actions = {
+        miss: () =>
+            task && markTask({ studentId, date: today, taskId: task.id, state: 'missed', by: 'staff' }),
+        unmark: () => marked && unmarkTask({ studentId, date: today, taskId: marked.id }),
+        markDate: () =>
+            markDates({
+                ...dates,
+                to: shiftDate(dates.from, step.student),
+                mark: { kind: DATE_MARKS[pick % 5] },
+            }),
+        setNumber: () =>
+            markDates({
+                ...dates,
+                mark: { kind: pick % 2 ? 'override' : 'reset', dayNumber: dayNumber ?? 1 },
+            }),
+        editRotation: () =>
+            saveRotation({ ...rotation, startDate: START }, { rotationId: 'class' }).catch(allowRefusal),
+        newRotation: () => saveRotation(rotation, { switchToday: dates.switchToday }).catch(allowRefusal),
+        ownRotation: () => saveRotation({ ...rotation, studentId }).catch(allowRefusal),
         add: () => saveTask(target, form),
         edit: () => task && saveTask(target, form, task.id),
         delete: () => task && deleteTask(target, task.id),
@@ -81,13 +124,14 @@ async function run(step: Step, studentIds: string[], today: string): Promise<unk
     return actions[step.kind]();
 }
 
-test('no sequence of plan edits changes an earlier day', async () => {
+test('no sequence of plan edits, rotation edits and marks changes an earlier day', async () => {
     await fc.assert(
         fc.asyncProperty(steps, async (sequence) => {
             const room = openClassroom(START);
             const studentIds = [(await room.addStudent('Ari')).id, (await room.addStudent('Bo')).id];
             await room.repository.put('rotations', {
                 id: 'class',
+                createdOn: START,
                 dayCount: 2,
                 startDate: START,
                 schoolWeekdays: [1, 2, 3, 4, 5],
