@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/useNow';
 import { useQuery } from '@/hooks/useQuery';
 import { describeRotation, describeSome } from '@/src/domain/calendar/describe';
 import { groupEvents, type CalendarEvent } from '@/src/domain/calendar/events';
+import { doubtsIn } from '@/src/domain/calendar/file/typos';
 import { counted } from '@/src/domain/text/words';
 import { formatFullDate } from '@/src/domain/time/format';
 import { draftImport, importCalendar, type ImportResult } from '@/src/services/calendar/import';
@@ -58,6 +59,9 @@ export default function ImportDialog({ name, entries, onClose }: Props): ReactEl
             {result?.rotation && (
                 <SummaryCard label="Rotation found" detail={describeRotation(result.rotation)} />
             )}
+            {doubtsIn(entries).map((doubt) => (
+                <Caution key={doubt} text={doubt} />
+            ))}
             {last < now.date && (
                 <Caution
                     text={`This calendar ended on ${formatFullDate(last)}. Check that it is the right year.`}

@@ -45,6 +45,8 @@ export type CalendarEntry = {
     title: string;
     kind: 'closed' | 'rotation' | 'other';
     dayNumber?: number;
+    /** Why its date looks mistyped, and what an import does about it. */
+    doubt?: string;
 };
 
 /** How to read a date such as 1/6/2027. */

@@ -2,6 +2,7 @@ import type { CalendarEntry, NumberedDate, Rotation, RotationConfig } from '../.
 import type { LocalDate } from '../../types/time';
 import { datesIn, daysBetween, weekdayOf } from '../time/dates';
 import { labelIn } from './file/meaning';
+import { withYearsMended } from './file/typos';
 import { MONDAY_TO_FRIDAY } from './rotation';
 
 export type InferredRotation = Required<Omit<RotationConfig, 'endDate'>> &
@@ -14,17 +15,6 @@ const FEWEST_DATES = 3;
 const DETOUR_DAYS = 2;
 /** Opening and exam days stand in a list of letters as short codes, such as S or Y1. */
 const DAY_CODE = /^[A-Z]{1,3}\d?$|^(?:day )?0$/i;
-
-/** A date this far from every other is a mistyped year, and must not move the start or the end. */
-const STRAY_DAYS = 60;
-
-function withoutStrays(listed: readonly CalendarEntry[]): CalendarEntry[] {
-    return listed.filter(({ date }, index) =>
-        [listed[index - 1], listed[index + 1]].some(
-            (other) => other && Math.abs(daysBetween(date, other.date)) < STRAY_DAYS,
-        ),
-    );
-}
 
 /** Whether a code such as "DPL" holds the day's letter, as schools write a lettered day with other bells. */
 function holdsLetter({ title }: CalendarEntry, dayNumber: number): boolean {
@@ -74,7 +64,7 @@ export function inferRotation(
     entries: readonly CalendarEntry[],
     closed: ReadonlySet<LocalDate>,
 ): InferredRotation | undefined {
-    const listed = withoutStrays(entries.filter(({ kind }) => kind === 'rotation'));
+    const listed = withYearsMended(entries).filter(({ kind }) => kind === 'rotation');
     const numbers = new Map<LocalDate, number>();
     for (const { date, dayNumber = 1 } of listed) if (!numbers.has(date)) numbers.set(date, dayNumber);
     const days = [...numbers].map(([date, dayNumber]): NumberedDate => ({ date, dayNumber }));

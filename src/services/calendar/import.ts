@@ -1,3 +1,4 @@
+import { withYearsMended } from '../../domain/calendar/file/typos';
 import { inferRotation, type InferredRotation } from '../../domain/calendar/infer';
 import { withNumber } from '../../domain/calendar/marks';
 import { transact } from '../../storage/current';
@@ -53,8 +54,9 @@ function takeRotation(db: Draft, found: InferredRotation, lastListed: LocalDate)
 
 export function draftImport(
     db: Draft,
-    { entries, closed, switchToday = true }: CalendarImport,
+    { entries: written, closed, switchToday = true }: CalendarImport,
 ): ImportResult {
+    const entries = withYearsMended(written);
     const before = readCalendar(db);
     const wasOff = daysOff(db);
     const rotation = inferRotation(entries, new Set(closed));

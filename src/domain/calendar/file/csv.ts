@@ -117,7 +117,7 @@ function readRow(row: Row, columns: Columns, order: DateOrder, found: FileEvent[
     const words = wordsOf(row, columns);
     if (/^\s*cancell?ed\s*$/i.test(words.category ?? '') && !/school|class/i.test(words.title)) return;
     requireRoom(found.length + daysBetween(from, to) + 1);
-    for (const date of datesIn({ from, to })) found.push({ date, ...words });
+    for (const date of datesIn({ from, to })) found.push({ date, row: row.line, ...words });
 }
 
 export function readCsv(text: string, order?: DateOrder): FileEvent[] {

@@ -11,6 +11,8 @@ export type FileEvent = {
     category?: string;
     /** It takes only part of the day. */
     brief?: boolean;
+    /** Its line in a CSV file. */
+    row?: number;
 };
 
 const anyOf = (...phrases: string[]): RegExp => new RegExp(`\\b(?:${phrases.join('|')})\\b`, 'i');
@@ -20,6 +22,9 @@ const SHORT_DAY = anyOf(
     '(?:half|1/2|partial|minimum|short|shortened|abbreviated)[ -]days?|delay(?:ed)?|late (?:start|arrival|opening)',
     'close of (?:the )?(?:school|day|business)|after (?:school|classes)',
 );
+/** "No school, half day for staff" is a day off for the students. */
+const STAFF_SHORT_DAY =
+    /no (?:school|students|classes)\b.{0,30}(?:(?:half|1\/2)[ -]day (?:for )?(?:staff|teachers?)|(?:staff|teachers?) (?:half|1\/2)[ -]day)/i;
 const SAYS_CLOSED = anyOf(
     'no[ -](?:school|classes|class|students?|pupils|instruction)(?! (?:lunch|bus|meal|uniform|breakfast|store|parking)\\w*)',
     'closed|closures?|(?:emergency|school|weather) closing|non[ -]?(?:student|attendance|instruction\\w*|school|pupil)|(?:student|pupil)[ -]free',
@@ -54,7 +59,8 @@ export function closureIn({
     category = '',
     brief,
 }: Omit<FileEvent, 'date'>): 'said' | 'suggested' | undefined {
-    if (SHORT_DAY.test(`${title} ${category}`) || ONLY_A_PLACE.test(title)) return undefined;
+    const isShort = SHORT_DAY.test(`${title} ${category}`.replace(STAFF_SHORT_DAY, ''));
+    if (isShort || ONLY_A_PLACE.test(title)) return undefined;
     if (SAYS_CLOSED.test(title) || SAYS_CLOSED.test(category) || /^off$/i.test(title)) return 'said';
     if (brief || IN_SESSION.test(title) || A_GATHERING.test(title)) return undefined;
     return MEANS_CLOSED.test(title) || MEANS_CLOSED.test(category) ? 'suggested' : undefined;
@@ -66,6 +72,11 @@ const DAY_WORD = '(?:(?:cycle|rotation|letter|schedule|block|specials) )?day|cyc
 const LABEL = new RegExp(
     `^(?:(?:${DAY_WORD})(?:[ #-]+|(?=\\d))${TOKEN}|${TOKEN}[ -]day)(?: (?:schedule|classes|rotation))?$`,
 );
+/** Words that schools write beside a day with no punctuation between: "MS Day 3 Early Dismissal". */
+const SCHOOL_PREFIX =
+    /^(?:[ehlmu]s|(?:elementary|middle|high|lower|upper)(?: school)?|today is(?: an?(?= . day))?) /i;
+const BELLS_SUFFIX =
+    / (?=early (?:dismissal|release)|late (?:start|arrival)|(?:half|minimum)[ -]day|delayed|(?:\d|two)[ -](?:hour|hr))/i;
 const BARE_LABEL = /^(?:d?(\d\d?)(?:\.0+)?|([a-j]))$/;
 const NAMED_LABEL =
     /^(red|blue|green|gold|white|black|orange|purple|silver|gr[ae]y|maroon|navy|yellow|crimson|odd|even)(?: day)?$/;
@@ -82,9 +93,13 @@ function numberOf(token: string): number {
 
 /** The rotation day that a title names. A colour has no number until the whole file is known. */
 export function labelIn(title: string): DayLabel | undefined {
+    // Outlook keeps a cancelled event, under this prefix.
+    if (/^cancell?ed:/i.test(title)) return undefined;
     const parts = title
         .replace(/["“”*]/g, '')
         .replace(/^day:/i, 'Day ')
+        .replace(SCHOOL_PREFIX, '')
+        .replace(BELLS_SUFFIX, ', ')
         .split(/\s[-–—]|[-–—]\s|[:;,/|()[\]]/)
         .map((part) => part.trim())
         .filter(Boolean);

@@ -36,6 +36,8 @@ describe('what a title means', () => {
         'Classes cancelled',
         'Emergency Closing',
         'Fall Break - No School',
+        'No School for Students / Half Day for Staff',
+        'No Students - Teacher 1/2 Day',
     ])('%s is a day off', (title) => expect(judge(title)).toBe('closed'));
 
     test.each([
@@ -54,6 +56,9 @@ describe('what a title means', () => {
         'Midterm Exams - Day 1',
         'Picture Day',
         'Red Day',
+        'Canceled: Day 3',
+        'Half Day for Staff and Students',
+        'Half Day - No School in the afternoon',
         'No school lunch served',
     ])('%s is another event', (title) => expect(judge(title)).toBe('other'));
 
@@ -66,6 +71,13 @@ describe('what a title means', () => {
         ['Day D', 4],
         ['Cycle Day 5', 5],
         ['Day Two', 2],
+        ['Day 3 Early Dismissal', 3],
+        ['A Day Late Start', 1],
+        ['Day B 2-Hour Delay', 2],
+        ['MS Day 4', 4],
+        ['Elementary Cycle Day 4', 4],
+        ['Today is a B Day', 2],
+        ['Today is A Day', 1],
         ['Day 4 - Early Dismissal', 4],
         ['Day 2 - Veterans Day', 2],
         ['Middle School: Day 6', 6],
@@ -112,6 +124,17 @@ describe('.ics', () => {
         expect(datesOf(text)).toBe('01-06 01-14');
     });
 
+    test('an Outlook series keeps its dates through a named zone, an exception and an alarm', () => {
+        const at = (name: string, day: string) => `${name};TZID=Eastern Standard Time:202701${day}T000000`;
+        const text = ics(
+            `UID:a | SUMMARY:Day 1 | ${at('DTSTART', '06')} | ${at('DTEND', '07')} | ${at('EXDATE', '13')} | ` +
+                'RRULE:FREQ=WEEKLY;UNTIL=20270127T050000Z;INTERVAL=1;BYDAY=WE;WKST=SU | ' +
+                'BEGIN:VALARM | TRIGGER:-PT15M | DURATION:P3D | END:VALARM',
+            `UID:a | SUMMARY:Day 1 | ${at('RECURRENCE-ID', '20')} | ${at('DTSTART', '21')} | ${at('DTEND', '22')}`,
+        );
+        expect(datesOf(text)).toBe('01-06 01-21 01-27');
+    });
+
     test('titles are unfolded and unescaped, and a short meeting is no day off', () => {
         const text = ics(
             'DTSTART:20270106 | SUMMARY;LANGUAGE=en:Snow\\, ice\\; no sch\r\n\tool',
@@ -138,6 +161,7 @@ describe('CSV', () => {
         'Wed, Jan 6, 2027,Day 3\nMon, Jan 18, 2027,No school',
         'sep=;\n06.01.2027;Day 3\n18.01.2027;No school',
         '6-Jan-27,Wednesday,Day 3\n18-Jan-27,Monday,No school',
+        'Date,Day\r\n"Wed, Jan 6, 2027",Day 3\r\n"Monday, January 18, 2027",No school',
         '46393,Day 3\n46405,No school',
         'Updated,2026-08-01\nID,Date,Title\n1,2027-01-06 00:00:00,Day 3\nJanuary 2027\n2,2027/1/18,No school\nTotal,2',
         'Date,Cycle day,Notes\n2027-01-06,Day 3,Picture day\n2027-01-18,,No school',

@@ -3,6 +3,7 @@ import { readCsv } from './csv';
 import { readIcs } from './ics';
 import { requireSize } from './limits';
 import { judgeEvents } from './meaning';
+import { withDoubts } from './typos';
 
 const OTHER_FORMATS: [RegExp, string][] = [
     [/^%PDF/, 'This is a PDF. Ask the school for its calendar as an .ics or CSV file.'],
@@ -27,5 +28,5 @@ export function readCalendarFile(source: string, order?: DateOrder): CalendarEnt
     if (refusal) throw new Error(refusal);
     const events = /^BEGIN:VCALENDAR/im.test(content) ? readIcs(content) : readCsv(text, order);
     if (!events.length) throw new Error('This calendar has no events.');
-    return judgeEvents(events);
+    return withDoubts(judgeEvents(events), events);
 }
