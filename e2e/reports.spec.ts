@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { button, expect, field, heading, launch, leave, setUpClass, shown, tap, test } from './support/app';
+import { downloaded, printedPages } from './support/exports';
 import { liveWeek, returnAt } from './support/lived-week';
 import { addStarterDay, openBuilder, taskRow } from './support/plan';
 import { tapAndSave } from './support/rotation';
@@ -32,6 +33,32 @@ async function expectAccessible(page: Page) {
     expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
 
+const DAILY_ROWS = [
+    'Ari,2027-01-04,Monday,Day 1,Recorded,yes,3,4,0,75,1,3,1,0,0,0,0,6,0',
+    'Ari,2027-01-05,Tuesday,Day 2,Recorded,yes,2,3,1,67,1,2,0,0,1,0,0,5,0',
+    'Ari,2027-01-06,Wednesday,,No school,no,,,0,,0,0,0,0,0,0,0,0,0',
+    'Ari,2027-01-07,Thursday,Day 3,Away,no,,,4,,0,0,0,0,0,0,0,0,0',
+    'Ari,2027-01-08,Friday,Day 1,Recorded,yes,4,4,0,100,1,2,1,0,0,0,0,9,5',
+];
+
+/** On the lived week's report: the PDFs and CSV files hold the same figures. Returns all that they say. */
+async function checkExports(page: Page) {
+    await tap(page, 'Export');
+    const teacher = (await printedPages(page, 'Teacher report')).join(' ');
+    for (const fact of [...FACTS, '82%', '75% Mon Day 1 3 of 4', '2 happy, 1 sad'])
+        expect(teacher).toContain(fact);
+    const [family] = await printedPages(page, 'Family page for Ari');
+    expect(family).toContain('Mon 3 of 4 Tue 2 of 3 Wed No school Thu Away Fri 4 of 4');
+    expect(family).toContain('20 points earned');
+    const daily = String((await downloaded(page, 'Daily summary (CSV)')).buffer);
+    expect(daily.split('\r\n').slice(1, 6)).toEqual(DAILY_ROWS);
+    const records = String((await downloaded(page, 'Every record (CSV)')).buffer);
+    expect(records.match(/,Task,\w+,done,/g)).toHaveLength(9);
+    expect(records).toContain('Points,Bubbles,redeem,-5');
+    await tap(page, 'Close');
+    return [teacher, daily, records].join();
+}
+
 /** From the dashboard: checks the lived week's figures, and returns everything that its report says. */
 async function checkLivedWeek(page: Page) {
     await tap(page, 'Reports', 'Previous week');
@@ -39,7 +66,9 @@ async function checkLivedWeek(page: Page) {
     for (const name of CHARTS) await expect(chart(page, name)).toBeVisible();
     for (const fact of [...FACTS, '82%']) await expect(shown(page, fact)).toBeVisible();
     const tree = await page.locator('body').ariaSnapshot();
-    return tree.slice(tree.indexOf('Tasks done'), tree.indexOf('Save staff note'));
+    return (
+        tree.slice(tree.indexOf('Tasks done'), tree.indexOf('Save staff note')) + (await checkExports(page))
+    );
 }
 
 test('a lived week gives the figures worked out beforehand, and later edits leave them alone', async ({
