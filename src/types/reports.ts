@@ -53,6 +53,8 @@ export type ReportDay = {
     date: LocalDate;
     school: SchoolDay;
     status: DayStatus;
+    /** Absent for the whole day, which may be still to come. */
+    away: boolean;
     settled?: DaySettlement;
     /** Its percent is null wherever the day shows a dash. */
     tally: Tally;

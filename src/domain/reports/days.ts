@@ -57,6 +57,7 @@ export function buildDays(source: ReportSource): ReportDay[] {
             date: day.date,
             school: day.school,
             status,
+            away: day.away,
             settled: day.settled,
             tally: WITH_PERCENT.includes(status) ? tally : { ...tally, percent: null },
             tasks,

@@ -8,8 +8,9 @@ import type {
     WeekNote,
 } from '../../types/reports';
 import type { Student } from '../../types/students';
-import { counted, listed, nameKey } from '../text/words';
+import { counted, listed } from '../text/words';
 import { formatWeekday } from '../time/format';
+import { classmateMask } from './classmates';
 import { countedDays, groupsOf } from './tally';
 import { againstLastWeek, finishedEveryTime } from './task-patterns';
 import { cardUsedOften, mostUsed } from './voice-patterns';
@@ -20,8 +21,8 @@ export const FAMILY_FOOTNOTE = 'also communicates in ways that this app does not
 
 const MAX_WORDS = 6;
 const MAX_CHANGES = 2;
-const STAR = 'emoji:2B50';
-const HOUSE = 'emoji:1F3E0';
+const STAR = 'symbol:star';
+const HOUSE = 'symbol:home';
 
 type FamilyInput = {
     student: Student;
@@ -36,13 +37,10 @@ type FamilyInput = {
 
 type IsSafe = (text: string) => boolean;
 
-const wordsOf = (text: string): string[] => nameKey(text).split(/[\s.,;:!?'’“”"()/&+-]+/);
-
 /** Staff make cards and tasks such as "Read with Bo". Those stay off another child's page. */
 function namesNoClassmate(student: Student, classmates: readonly string[]): IsSafe {
-    const names = new Set(classmates.map((name) => wordsOf(name).find(Boolean)));
-    names.delete(wordsOf(student.name).find(Boolean));
-    return (text) => !wordsOf(text).some((word) => names.has(word));
+    const mask = classmateMask(student, classmates);
+    return (text) => mask(text) === text;
 }
 
 function suggestHighlights(week: Period, { lastWeek, findFirstUse }: FamilyInput): Highlight[] {
@@ -82,7 +80,8 @@ function familyDay(day: ReportDay, week: Period): FamilyDay {
     return { date, text, imageUri: rarest?.imageUri };
 }
 
-function comingDay({ date, school, changes }: ReportDay, isSafe: IsSafe): ComingDay {
+function comingDay({ date, school, changes, away }: ReportDay, isSafe: IsSafe): ComingDay {
+    if (away && school.inSession) return { date, text: STATUS_WORDS.away, changes: [] };
     return {
         date,
         text: school.inSession ? (school.label ?? 'School') : STATUS_WORDS.noSchool,

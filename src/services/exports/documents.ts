@@ -2,12 +2,13 @@ import { dailyCsv, recordsCsv } from '../../domain/exports/csv';
 import { familyPages } from '../../domain/exports/family-page';
 import type { Printable } from '../../domain/exports/markup';
 import { teacherPages } from '../../domain/exports/teacher-pages';
+import { withoutClassmates } from '../../domain/reports/classmates';
 import { weekOf } from '../../domain/time/dates';
 import type { SharedFile } from '../../types/device';
 import type { Reader } from '../../types/store';
 import type { DateRange, LocalDate, Moment } from '../../types/time';
 import { readPeriod, readWeekReport } from '../reports/read';
-import { readStudents, requireStudent } from '../students/read';
+import { readClassmateNames, readStudents, requireStudent } from '../students/read';
 
 export type PdfKind = 'family' | 'teacher' | 'allFamilies';
 export type CsvKind = 'daily' | 'records';
@@ -33,7 +34,10 @@ export function readPdf(
     const { name } = report.student;
     return kind === 'family'
         ? familyPages(nameOf(name, 'family page', week), [report.family])
-        : teacherPages(nameOf(name, 'teacher report', week), report);
+        : teacherPages(
+              nameOf(name, 'teacher report', week),
+              withoutClassmates(report, report.student, readClassmateNames(db, studentId)),
+          );
 }
 
 export function readCsv(
@@ -43,8 +47,13 @@ export function readCsv(
     range: DateRange,
     now: Moment,
 ): SharedFile {
-    const { name } = requireStudent(db, studentId);
-    const period = readPeriod(db, studentId, range, now);
+    const student = requireStudent(db, studentId);
+    const { name } = student;
+    const period = withoutClassmates(
+        readPeriod(db, studentId, range, now),
+        student,
+        readClassmateNames(db, studentId),
+    );
     return {
         name: `${nameOf(name, kind === 'daily' ? 'daily summary' : 'records', range)}.csv`,
         mimeType: 'text/csv',

@@ -9,7 +9,7 @@ import type { Reader } from '../../types/store';
 import type { DateRange, LocalDate, Moment } from '../../types/time';
 import { readDay } from '../day/read';
 import { readBalance } from '../points/ledger';
-import { readStudents, requireStudent } from '../students/read';
+import { readClassmateNames, readStudents, requireStudent } from '../students/read';
 
 function readSource(db: Reader, studentId: string, range: DateRange, now: Moment): ReportSource {
     const inRange = ({ date }: { date: LocalDate }): boolean => isWithin(date, range);
@@ -38,7 +38,7 @@ export function readWeekReport(db: Reader, studentId: string, monday: LocalDate,
     const week = mondayOf(monday);
     return buildWeekReport(readSource(db, studentId, spanOfWeek(week), now), week, {
         note: db.get(ofStudent('weekNotes', studentId), week),
-        classmates: db.list('students').flatMap(({ id, name }) => (id === studentId ? [] : name)),
+        classmates: readClassmateNames(db, studentId),
     });
 }
 

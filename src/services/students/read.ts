@@ -13,3 +13,7 @@ export function requireStudent(db: Reader, studentId: string): Student {
     if (!student) throw new Error('That student is no longer in the class.');
     return student;
 }
+
+export function readClassmateNames(db: Reader, studentId: string): string[] {
+    return db.list('students').flatMap(({ id, name }) => (id === studentId ? [] : name));
+}
