@@ -1,23 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { writeBackup } from '../src/services/backup/write';
-import { backupTools } from '../testing/backup-tools';
 import { openClassroom } from '../testing/classroom';
 import { FULL_DAY, planDay, type Lesson } from '../testing/school-day';
-import {
-    button,
-    choosePin,
-    expect,
-    field,
-    heading,
-    launch,
-    openStudent,
-    saveStudent,
-    shown,
-    tap,
-    test,
-    unlock,
-} from './support/app';
+import { button, expect, field, heading, openStudent, shown, tap, test, unlock } from './support/app';
+import { launchWithClass } from './support/restore';
 
 const NAMES = ['Ari', 'Bo', 'Cam', 'Dev', 'Eli', 'Fay', 'Gus', 'Hana', 'Maximiliana Featherstonehaugh'];
 const SPEECH: Record<string, string> = { Bo: 'Reading', Eli: 'Math', Hana: 'Writing' };
@@ -35,19 +21,7 @@ function lessonsOf(name: string): Lesson[] {
 async function openClass(page: Page, at = '2027-01-06T08:00') {
     const room = openClassroom('2027-01-04');
     for (const name of NAMES) await planDay((await room.addStudent(name)).id, lessonsOf(name));
-    const { fileName, bytes } = await writeBackup(backupTools());
-    await launch(page, at);
-    await choosePin(page);
-    await saveStudent(page, 'Ari');
-    await tap(page, 'Settings');
-    const chooser = page.waitForEvent('filechooser');
-    await tap(page, 'Import backup');
-    await (
-        await chooser
-    ).setFiles({ name: fileName, mimeType: 'application/zip', buffer: Buffer.from(bytes) });
-    await tap(page, 'Replace all data');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-    await page.reload();
+    await launchWithClass(page, at);
     await unlock(page);
     await expect(standing(page, 'Hana')).toBeVisible();
 }

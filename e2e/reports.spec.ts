@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { expectAccessible } from './support/access';
 import { button, expect, field, heading, launch, leave, setUpClass, shown, tap, test } from './support/app';
 import { downloaded, printedPages } from './support/exports';
 import { liveWeek, returnAt } from './support/lived-week';
@@ -27,11 +28,6 @@ const FACTS = [
 ];
 
 const chart = (page: Page, name: string | RegExp) => page.getByRole('img', { name, exact: true });
-
-async function expectAccessible(page: Page) {
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-    expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 const DAILY_ROWS = [
     'Ari,2027-01-04,Monday,Day 1,Recorded,yes,3,4,0,75,1,3,1,0,0,0,0,6,0',

@@ -115,7 +115,7 @@ test('hold-to-select ignores a brief touch', async ({ page }) => {
     await addAri({ holdToSelect: true });
     await openHome(page);
     await hold(page, /^Now: Arrival/);
-    await tap(page, 'Done');
+    await tap(page, 'Done', 'Back');
     await page.clock.runFor(2000);
     await expect(button(page, 'Done')).toBeVisible();
     await hold(page, 'Done');

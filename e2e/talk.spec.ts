@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 
+import { expectAccessible } from './support/access';
 import {
     button,
     expect,
@@ -43,11 +44,6 @@ async function savedRecords(page: Page, ...kinds: string[]) {
             .filter(([path]) => path.split('/')[1] === kind)
             .flatMap(([, bytes]) => JSON.parse(strFromU8(bytes))),
     );
-}
-
-async function expectAccessible(page: Page) {
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-    expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
 
 async function addReward(page: Page, name: string, cost: string) {

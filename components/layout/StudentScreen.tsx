@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { useActiveStudent } from '@/hooks/useActiveStudent';
 import { useNav } from '@/hooks/useNav';
-import { target } from '@/src/theme';
+import { colors, radius } from '@/src/theme';
 
-import IconButton from '../controls/IconButton';
-import Tile from '../controls/Tile';
+import AppText from '../controls/AppText';
+import Icon from '../controls/Icon';
 import Picture from '../pictures/Picture';
+import StudentTouch from '../schedule/StudentTouch';
 import Header from './Header';
 import Screen from './Screen';
 
@@ -19,16 +20,17 @@ export default function StudentScreen({ label, title, ...rest }: Props): ReactEl
     const nav = useNav();
     const student = useActiveStudent();
     const isTalk = useRoute().name === 'Talk';
-    const size = student?.supports.targets === 'extraLarge' ? target.extraLarge : target.student;
     const talk = (
-        <Tile
-            title="Talk"
-            picture={<Picture uri="symbol:talk" size={38} />}
-            onPress={() => nav.navigate('Talk')}
-            style={[styles.talk, { minWidth: size, minHeight: size }]}
-        />
+        <StudentTouch label="Talk" onPress={() => nav.navigate('Talk')} style={styles.corner}>
+            <Picture uri="symbol:talk" size={38} />
+            <AppText variant="smallStrong">Talk</AppText>
+        </StudentTouch>
     );
-    const back = <IconButton icon="chevron-left" label="Back" size={size} onPress={() => nav.goBack()} />;
+    const back = (
+        <StudentTouch label="Back" onPress={() => nav.goBack()} style={[styles.corner, styles.round]}>
+            <Icon name="chevron-left" size={24} />
+        </StudentTouch>
+    );
     return (
         <Screen
             {...rest}
@@ -39,4 +41,14 @@ export default function StudentScreen({ label, title, ...rest }: Props): ReactEl
     );
 }
 
-const styles = StyleSheet.create({ talk: { gap: 0, paddingVertical: 0 } });
+const styles = StyleSheet.create({
+    corner: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.tile,
+        borderWidth: 1,
+        borderColor: colors.controlBorder,
+        backgroundColor: colors.card,
+    },
+    round: { borderRadius: radius.pill },
+});
