@@ -1,6 +1,7 @@
 import type { DateOrder } from '../../../types/calendar';
 import { messageOf } from '../../text/words';
 import { datesIn, daysBetween, shiftDate } from '../../time/dates';
+import { asOneList } from './layouts';
 import { requireRoom } from './limits';
 import { closureIn, labelIn, type FileEvent } from './meaning';
 import { isWeekday, readTable, type Row, type Table } from './table';
@@ -121,7 +122,7 @@ function readRow(row: Row, columns: Columns, order: DateOrder, found: FileEvent[
 }
 
 export function readCsv(text: string, order?: DateOrder): FileEvent[] {
-    const table = readTable(text);
+    const table = asOneList(readTable(text));
     const columns = columnsOf(table);
     const knownOrder = order ?? orderOf(table.rows.flatMap((row) => datesOf(row, columns)));
     const found: FileEvent[] = [];

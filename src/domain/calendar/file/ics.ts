@@ -18,6 +18,19 @@ const SCHOOL_DAY_MINUTES = 5 * 60;
 const ENDLESS_DAYS = 2 * 365;
 const LAST_DATE = '2199-12-31';
 
+/** School websites leave these in the titles of their feeds. */
+const ENTITIES: Record<string, string> = {
+    '&amp;': '&',
+    '&nbsp;': ' ',
+    '&quot;': '"',
+    '&#39;': "'",
+    '&#039;': "'",
+    '&rsquo;': '’',
+    '&#8217;': '’',
+    '&ndash;': '–',
+    '&#8211;': '–',
+};
+
 const blocksOf = (block: Block, name: string): Block[] => [block[name] ?? []].flat() as Block[];
 
 function valuesOf(block: Block, name: string): string[] {
@@ -28,7 +41,8 @@ function valuesOf(block: Block, name: string): string[] {
 
 function textOf(block: Block, name: string): string {
     const text = valuesOf(block, name).join(', ');
-    return tidyText(text.replace(/\\([nN,;\\])/g, (_, sign: string) => (/n/i.test(sign) ? ' ' : sign)));
+    const plain = text.replace(/\\([nN,;\\])/g, (_, sign: string) => (/n/i.test(sign) ? ' ' : sign));
+    return tidyText(plain.replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? entity));
 }
 
 function inZone(instant: Date, timeZone: string): Stamp {

@@ -20,11 +20,11 @@ const anyOf = (...phrases: string[]): RegExp => new RegExp(`\\b(?:${phrases.join
 const SHORT_DAY = anyOf(
     'early (?:dismissal|release|out|clos\\w+)|dismiss\\w*|clos(?:es?|ing) (?:early|at)',
     '(?:half|1/2|partial|minimum|short|shortened|abbreviated)[ -]days?|delay(?:ed)?|late (?:start|arrival|opening)',
-    'close of (?:the )?(?:school|day|business)|after (?:school|classes)',
+    'close of (?:the )?(?:school|day|business)|after (?:school|classes)(?! (?:care|program|activit|club))',
 );
 /** "No school, half day for staff" is a day off for the students. */
 const STAFF_SHORT_DAY =
-    /no (?:school|students|classes)\b.{0,30}(?:(?:half|1\/2)[ -]day (?:for )?(?:staff|teachers?)|(?:staff|teachers?) (?:half|1\/2)[ -]day)/i;
+    /(?:no (?:school|students|classes)|schools? closed)\b.{0,30}(?:(?:(?:half|1\/2)[ -]day|early dismissal|delayed opening) (?:for )?(?:staff|teachers?|offices?)|(?:staff|teachers?) (?:half|1\/2)[ -]day)/i;
 const SAYS_CLOSED = anyOf(
     'no[ -](?:school|classes|class|students?|pupils|instruction)(?! (?:lunch|bus|meal|uniform|breakfast|store|parking)\\w*)',
     'closed|closures?|(?:emergency|school|weather) closing|non[ -]?(?:student|attendance|instruction\\w*|school|pupil)|(?:student|pupil)[ -]free',
@@ -39,6 +39,9 @@ const IN_SESSION = anyOf(
     'make[ -]?up|resumes?|re-?opens?|returns?|back (?:to|from)|(?:first|last) day|in session|schools? (?:is |are )?open',
     'if (?:needed|necessary)|remote|virtual|e-?learning|before|after',
 );
+/** Asides in the title of a day off that would read as school being open. */
+const ASIDES =
+    /\([^()]{0,40}(?:resumes?|returns?|re-?opens?)[^()]{0,40}\)|no after[ -]school \w+|day after(?= thanksgiving)/gi;
 const A_GATHERING = anyOf(
     'concerts?|party|parties|program|assembly|lunch(?:eon)?|breakfast|dinner|feast|parade|celebration|ceremony|show',
     'fair|sale|shop|shoppe|drive|meeting|camp|practice|game|tournament|sing\\w*|performance|play|dance|bazaar|market',
@@ -62,7 +65,8 @@ export function closureIn({
     const isShort = SHORT_DAY.test(`${title} ${category}`.replace(STAFF_SHORT_DAY, ''));
     if (isShort || ONLY_A_PLACE.test(title)) return undefined;
     if (SAYS_CLOSED.test(title) || SAYS_CLOSED.test(category) || /^off$/i.test(title)) return 'said';
-    if (brief || IN_SESSION.test(title) || A_GATHERING.test(title)) return undefined;
+    const main = title.replace(ASIDES, '');
+    if (brief || IN_SESSION.test(main) || A_GATHERING.test(main)) return undefined;
     return MEANS_CLOSED.test(title) || MEANS_CLOSED.test(category) ? 'suggested' : undefined;
 }
 
@@ -70,7 +74,7 @@ const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' 
 const TOKEN = `(\\d\\d?|[a-j]|${NUMBER_WORDS.join('|')})`;
 const DAY_WORD = '(?:(?:cycle|rotation|letter|schedule|block|specials) )?day|cycle|rotation';
 const LABEL = new RegExp(
-    `^(?:(?:${DAY_WORD})(?:[ #-]+|(?=\\d))${TOKEN}|${TOKEN}[ -]day)(?: (?:schedule|classes|rotation))?$`,
+    `^(?:(?:${DAY_WORD})(?:[ #-]+|(?=\\d))${TOKEN}|${TOKEN}[ -]day)(?: (?:schedule|classes|rotation|cycle|of \\d\\d?))?$`,
 );
 /** Words that schools write beside a day with no punctuation between: "MS Day 3 Early Dismissal". */
 const SCHOOL_PREFIX =
@@ -96,8 +100,9 @@ export function labelIn(title: string): DayLabel | undefined {
     // Outlook keeps a cancelled event, under this prefix.
     if (/^cancell?ed:/i.test(title)) return undefined;
     const parts = title
-        .replace(/["“”*]/g, '')
-        .replace(/^day:/i, 'Day ')
+        .replace(/["“”*]|[!.]$/g, '')
+        .replace(/^[^\w(]+/, '')
+        .replace(/^(?:cycle |rotation |letter )?day:/i, 'Day ')
         .replace(SCHOOL_PREFIX, '')
         .replace(BELLS_SUFFIX, ', ')
         .split(/\s[-–—]|[-–—]\s|[:;,/|()[\]]/)

@@ -36,6 +36,13 @@ describe('what a title means', () => {
         'Classes cancelled',
         'Emergency Closing',
         'Fall Break - No School',
+        'No School - No After School Care',
+        'Spring Break - No After School Care',
+        'Schools closed - early dismissal for offices',
+        'Winter Recess (school resumes Jan 4)',
+        'Day after Thanksgiving',
+        'No&nbsp\\;School',
+
         'No School for Students / Half Day for Staff',
         'No Students - Teacher 1/2 Day',
     ])('%s is a day off', (title) => expect(judge(title)).toBe('closed'));
@@ -56,6 +63,7 @@ describe('what a title means', () => {
         'Midterm Exams - Day 1',
         'Picture Day',
         'Red Day',
+        'Winter Break begins after school',
         'Canceled: Day 3',
         'Half Day for Staff and Students',
         'Half Day - No School in the afternoon',
@@ -71,6 +79,11 @@ describe('what a title means', () => {
         ['Day D', 4],
         ['Cycle Day 5', 5],
         ['Day Two', 2],
+        ['Day 3 of 6', 3],
+        ['Cycle Day: 4', 4],
+        ['Day 4 Cycle', 4],
+        ['🅰️ A Day', 1],
+        ['Day 3!', 3],
         ['Day 3 Early Dismissal', 3],
         ['A Day Late Start', 1],
         ['Day B 2-Hour Delay', 2],
@@ -184,6 +197,15 @@ describe('CSV', () => {
     ])('another column closes the day in %j', (text) =>
         expect(readCalendarFile(text)[0].kind).toBe('closed'),
     );
+
+    test.each([
+        'Date,Day,,Date,Day\n1/13/27,1,,1/15/27,1\n1/14/27,2,,,',
+        'Day 1,Day 2\n1/13/27,1/14/27\n1/15/27,',
+        'A Day,B Day\n13-Jan-27,14-Jan-27\n15-Jan-27,',
+    ])('every column of dates is read in %j', (text) => {
+        expect(datesOf(text)).toBe('01-13 01-14 01-15');
+        expect(readCalendarFile(text).map(({ dayNumber }) => dayNumber)).toEqual([1, 2, 1]);
+    });
 
     test('it asks where day and month cannot be told apart', () => {
         const text = '1/6/2027,Break';

@@ -73,7 +73,10 @@ export function readTable(source: string): Table {
         throw new Error('No dates were found in this file. Write them like 2027-01-06 or Jan 6, 2027.');
     if (named >= 0) return { header: rows[named]?.cells ?? [], rows: below };
     const above = below[first - 1];
-    const isHeader = above && filled(above) > 1 && !/\d/.test(above.cells.join(''));
+    const isHeader =
+        above &&
+        filled(above) > 1 &&
+        above.cells.every((cell) => !/\d/.test(cell) || /^(?:[a-z]+ )?day \d\d?$/i.test(cell));
     const undated = below
         .slice(0, first)
         .findIndex((row) => filled(row) > 1 && /^\d+[-/.]\d/.test(row.cells[0] ?? ''));
