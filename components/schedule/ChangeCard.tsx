@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
@@ -23,12 +23,20 @@ import StudentTouch from './StudentTouch';
 
 type Props = { studentId: string; card: Card };
 
+/** OK wakes after this long, so that a double tap on one card does not dismiss the next unseen. */
+const PAUSE_MS = 800;
+
 /** It takes the place of Now and Next rather than covering Home, so that Talk stays one tap away. */
 export default function ChangeCard({ studentId, card: { id, changes } }: Props): ReactElement {
     const speak = useSpeech();
     const { wide } = useLayout();
+    const [ready, setReady] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setReady(true), PAUSE_MS);
+        return () => clearTimeout(timer);
+    }, []);
     const single = changes.length === 1;
-    const size = (single ? 120 : 56) * (wide ? 1.5 : 1);
+    const size = (single ? 120 : changes.length <= 3 ? 84 : 56) * (wide ? 1.5 : 1);
     const reason = changes.find((change) => change.reason)?.reason;
     return (
         <View style={[cards.large, styles.card]}>
@@ -61,6 +69,7 @@ export default function ChangeCard({ studentId, card: { id, changes } }: Props):
             <BigButton
                 title="OK"
                 icon="thumbs-up"
+                disabled={!ready}
                 onPress={() => void perform(acknowledgeChange(studentId, id))}
                 style={styles.ok}
             />
