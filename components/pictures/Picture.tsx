@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 
 import { usePicture } from '@/hooks/usePicture';
 import { drawingOf } from '@/src/services/pictures/drawings';
+
+import Drawing from './Drawing';
 
 type Props = { uri: string | undefined; size: number };
 
@@ -19,7 +20,7 @@ function Picture({ uri = standIn, size }: Props): ReactElement {
 
     return (
         <View aria-hidden testID={uri} style={[styles.frame, square, missing && styles.missing]}>
-            {svg && <SvgXml xml={svg} width={size} height={size} />}
+            {svg && <Drawing svg={svg} size={size} />}
             {found?.address && (
                 <Image
                     source={{ uri: found.address }}
