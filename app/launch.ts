@@ -2,6 +2,7 @@ import { loadAsync } from 'expo-font';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { keepAppOffline } from '@/src/device/offline';
+import { speakInSilentMode } from '@/src/device/silent-switch';
 import { readAuth } from '@/src/services/gate/read';
 import { startBackgroundWork } from '@/src/services/start-up';
 import { readStudents } from '@/src/services/students/read';
@@ -15,9 +16,9 @@ async function openClass(): Promise<void> {
     await query((db) => [readAuth(db), readStudents(db)]);
 }
 
-/** Everything that the first screen needs, and no history. */
+/** Everything that the first screen needs, and no history. Only the records can fail it. */
 export async function launch(): Promise<void> {
-    await Promise.all([
+    const [opened] = await Promise.allSettled([
         openClass(),
         loadPreferences(),
         setBackgroundColorAsync(colors.deepGround),
@@ -27,5 +28,10 @@ export async function launch(): Promise<void> {
         }),
     ]);
     keepAppOffline();
+    if (opened.status === 'rejected') {
+        // Talk still opens, and has to be heard.
+        void Promise.allSettled([speakInSilentMode()]);
+        throw opened.reason;
+    }
     startBackgroundWork();
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from '@/components/layout/ErrorBoundary';
-import Trouble from '@/components/layout/Trouble';
 import SpeechFallback from '@/components/talk/SpeechFallback';
 import { noteActivity } from '@/src/state/activity';
 import { usePreferences } from '@/src/state/preferences';
@@ -13,6 +12,7 @@ import { colors } from '@/src/theme';
 
 import { launch } from './launch';
 import Navigation from './navigation';
+import RootTrouble from './root-trouble';
 
 void preventAutoHideAsync();
 
@@ -42,7 +42,6 @@ function Launched(): ReactElement | null {
     return (
         <>
             <Navigation />
-            <SpeechFallback />
             {keepAwake && <KeepAwake />}
         </>
     );
@@ -52,9 +51,12 @@ export default function App(): ReactElement {
     return (
         <SafeAreaProvider>
             <View style={styles.app} onStartShouldSetResponderCapture={noteTouch} onFocus={noteActivity}>
-                <ErrorBoundary fallback={(message, retry) => <Trouble message={message} onRetry={retry} />}>
+                <ErrorBoundary
+                    fallback={(message, retry) => <RootTrouble message={message} onRetry={retry} />}
+                >
                     <Launched />
                 </ErrorBoundary>
+                <SpeechFallback />
             </View>
         </SafeAreaProvider>
     );

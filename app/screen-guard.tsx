@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import Button from '@/components/controls/Button';
 import ErrorBoundary from '@/components/layout/ErrorBoundary';
 import Trouble from '@/components/layout/Trouble';
+import SpareTalk from '@/components/talk/SpareTalk';
 import { useNav } from '@/hooks/useNav';
 import type { Routes } from '@/src/types/routes';
 
@@ -35,5 +36,6 @@ export default function ScreenGuard({ children }: Props): ReactElement {
                 ))}
         </Trouble>
     );
-    return <ErrorBoundary fallback={fallback}>{children}</ErrorBoundary>;
+    const spareTalk = (): ReactElement => <SpareTalk onBack={() => nav.goBack()} />;
+    return <ErrorBoundary fallback={name === 'Talk' ? spareTalk : fallback}>{children}</ErrorBoundary>;
 }

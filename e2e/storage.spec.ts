@@ -14,25 +14,9 @@ import {
     shown,
     tap,
     test,
+    unlock,
 } from './support/app';
-
-/** Every path and file in the browser's copy of the records, as one text. */
-const storedText = (page: Page) =>
-    page.evaluate(async () => {
-        const answer = <T>(request: IDBRequest<T>) =>
-            new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-        const database = await answer(indexedDB.open('visual-schedule-records'));
-        const files = database.transaction('files').objectStore('files');
-        return (await Promise.all([answer(files.getAllKeys()), answer(files.getAll())])).join();
-    });
-
-async function tidyUntil(page: Page, unwanted: string) {
-    const afterAMinute = async () => {
-        await page.clock.fastForward(61_000);
-        return (await storedText(page)).includes(unwanted);
-    };
-    await expect.poll(afterAMinute, { intervals: [150], timeout: 20_000 }).toBe(false);
-}
+import { openBusyClass, storedText, tidyUntil } from './support/stored';
 
 async function offer(page: Page, buffer: Buffer) {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Import backup')]);
@@ -119,11 +103,27 @@ test('a backup is refused when damaged, and restores the class after all data is
     await expect(button(page, 'Bo')).toBeVisible();
 });
 
-test('a few minutes after all data is deleted, no name is left in storage', async ({ page }) => {
-    await launch(page);
-    await setUpClass(page, ['Quixley']);
+async function deleteZoe(page: Page) {
+    await tap(page, 'Students', /Zoë Quixley/, /^Delete/);
+    await field(page, 'Type the student’s name to confirm').fill('Zoë Quixley');
+    await tap(page, 'Delete for good');
+    await expect(shown(page, 'Zoë Quixley was deleted')).toBeVisible();
+}
+
+async function deleteEverything(page: Page) {
     await tap(page, 'Settings');
-    expect(await storedText(page)).toContain('Quixley');
     await deleteAll(page);
-    await tidyUntil(page, 'Quixley');
-});
+}
+
+for (const [what, remove] of Object.entries({ 'a student': deleteZoe, 'all data': deleteEverything })) {
+    test(`a few minutes after deleting ${what}, no name or photo is left in storage`, async ({ page }) => {
+        await openBusyClass(page, 'pixels of a face');
+        await unlock(page);
+        expect(await storedText(page)).toContain('Quixley');
+        expect(await storedText(page)).toContain('pixels of a face');
+        await remove(page);
+        await page.reload();
+        await tidyUntil(page, 'Quixley');
+        expect(await storedText(page)).not.toMatch(/pixels of a face|face\.jpg|555 0100/);
+    });
+}

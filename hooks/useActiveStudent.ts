@@ -1,10 +1,12 @@
+import { useMemo, useSyncExternalStore } from 'react';
+
 import { useSession } from '@/src/state/session';
+import { watchIfReadable } from '@/src/storage/current';
 import type { Student } from '@/src/types/students';
 
-import { useStudents } from './useStudents';
-
-/** The student who is using the student screens. */
+/** The student who is using the student screens. Talk depends on this, so unreadable records give nobody. */
 export function useActiveStudent(): Student | undefined {
     const studentId = useSession((session) => session.activeStudentId);
-    return useStudents().find(({ id }) => id === studentId);
+    const watcher = useMemo(() => watchIfReadable((db) => db.get('students', studentId ?? '')), [studentId]);
+    return useSyncExternalStore(watcher.subscribe, watcher.current);
 }

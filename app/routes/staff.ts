@@ -9,6 +9,7 @@ import { planScreens } from './plan';
 import { reportsScreens } from './reports';
 import type { Screens } from './screens';
 
+export { default as RescueCard } from '@/components/settings/RescueCard';
 export { default as HandOver } from '../caregiver/hand-over';
 export { default as PinGate } from '../caregiver/pin-gate';
 export { default as Setup } from '../caregiver/setup';

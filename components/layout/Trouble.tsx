@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/src/theme';
 
@@ -9,29 +10,36 @@ import Icon from '../controls/Icon';
 import Card from './Card';
 import Narrow from './Narrow';
 
-type Props = { message: string; onRetry: () => void; children?: ReactNode };
+type Props = { message: string; onRetry: () => void; children?: ReactNode; below?: ReactNode };
 
 /** Stands in for a screen that failed. It needs no records and no navigator. */
-export default function Trouble({ message, onRetry, children }: Props): ReactElement {
+export default function Trouble({ message, onRetry, children, below }: Props): ReactElement {
     return (
-        <ScrollView style={styles.ground} contentContainerStyle={styles.content}>
-            <Narrow>
-                <Card
-                    role="alert"
-                    title="This screen needs a grown-up"
-                    action={<Icon name="hand" size={40} />}
-                >
-                    <AppText>Nothing has been changed or deleted.</AppText>
-                    <AppText color="quietInk">{message}</AppText>
-                    <Button large title="Try again" icon="rotate-right" onPress={onRetry} />
-                    {children}
-                </Card>
-            </Narrow>
-        </ScrollView>
+        <SafeAreaView style={styles.ground}>
+            <ScrollView
+                automaticallyAdjustKeyboardInsets
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            >
+                <Narrow>
+                    <Card
+                        role="alert"
+                        title="This screen needs a grown-up"
+                        action={<Icon name="hand" size={40} />}
+                    >
+                        <AppText>Nothing has been changed or deleted.</AppText>
+                        <AppText color="quietInk">{message}</AppText>
+                        <Button large title="Try again" icon="rotate-right" onPress={onRetry} />
+                        {children}
+                    </Card>
+                    {below}
+                </Narrow>
+            </ScrollView>
+        </SafeAreaView>
     );
 }
 
 const styles = StyleSheet.create({
-    ground: { backgroundColor: colors.deepGround },
+    ground: { flex: 1, backgroundColor: colors.deepGround },
     content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
 });

@@ -1,5 +1,5 @@
 import type { Draft, Reader, Saved } from '../types/store';
-import type { Repository } from './repository';
+import type { Repository, Watcher } from './repository';
 
 let current: Repository | undefined;
 
@@ -19,4 +19,19 @@ export function query<T>(select: (db: Reader) => T): Promise<T> {
 
 export function transact<T>(work: (db: Draft) => T): Promise<Saved<T>> {
     return repository().transact(work);
+}
+
+/** A watcher that gives undefined, and no error, where the records are damaged or not open. */
+export function watchIfReadable<T>(select: (db: Reader) => T): Watcher<T> {
+    const watcher = current?.watch(select);
+    return {
+        subscribe: watcher?.subscribe ?? (() => () => undefined),
+        current() {
+            try {
+                return watcher?.current();
+            } catch {
+                return undefined;
+            }
+        },
+    };
 }

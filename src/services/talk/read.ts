@@ -39,3 +39,8 @@ export function readMoodReasons(db: Reader, studentId: string): (Card | undefine
         .filter((card) => !isMood(card))
         .map((card) => (card && isSeenBy(card, studentId) ? card : undefined));
 }
+
+/** The board as it ships, which needs no records. */
+export function builtInBoard(): BoardTab[] {
+    return readBoard({ get: () => undefined, list: () => [], names: () => [] }, '');
+}

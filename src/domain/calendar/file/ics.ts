@@ -5,7 +5,7 @@ import { messageOf, tidyText } from '../../text/words';
 import { datesIn, daysBetween, isDate, momentOf, shiftDate, toMinutes } from '../../time/dates';
 import { requireRoom } from './limits';
 import type { FileEvent } from './meaning';
-import { parseRule, repeatDates } from './repeats';
+import { LAST_DATE, parseRule, repeatDates } from './repeats';
 
 type Block = Record<string, unknown>;
 
@@ -16,7 +16,6 @@ const DAY = 24 * 60;
 const SCHOOL_DAY_MINUTES = 5 * 60;
 /** A repeat with no end is read for this many days past the newest thing in the file. */
 const ENDLESS_DAYS = 2 * 365;
-const LAST_DATE = '2199-12-31';
 
 /** School websites leave these in the titles of their feeds. */
 const ENTITIES: Record<string, string> = {
@@ -74,6 +73,7 @@ function stampOf(value: string, zone?: string): Stamp {
     const date = `${year}-${month}-${day}`;
     if (!isDate(date)) throw new Error(value ? `“${value}” is not a real date.` : 'It has no start date.');
     if (!hour) return { date };
+    if (`${hour}${minute}` > '2400' || Number(minute) > 59) throw new Error(`“${value}” is not a real time.`);
     if (utc && zone !== undefined) return inZone(new Date(`${date}T${hour}:${minute}:00Z`), zone);
     return { date, minutes: toMinutes(`${hour}:${minute}`) };
 }
@@ -149,7 +149,8 @@ function readCalendar(calendar: Block, found: FileEvent[]): void {
                 }
             }
         } catch (cause) {
-            throw new Error(`The event “${title}” cannot be read. ${messageOf(cause)}`, { cause });
+            const why = cause instanceof RangeError ? 'Its dates are out of range.' : messageOf(cause);
+            throw new Error(`The event “${title}” cannot be read. ${why}`, { cause });
         }
     }
 }

@@ -2,6 +2,9 @@ import type { LocalDate } from '../../../types/time';
 import { datesIn, monthOf, shiftDate, shiftMonth, weekdayOf } from '../../time/dates';
 import { MOST_DATES, requireRoom } from './limits';
 
+/** No repeat is followed further, so that a mistyped year cannot stall the reader. */
+export const LAST_DATE = '2199-12-31';
+
 const WEEKDAYS = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 
 type Rule = Partial<Record<string, string>>;
@@ -78,7 +81,7 @@ export function repeatDates(rule: Rule, start: LocalDate, last: LocalDate): Loca
     const dates = new Set([start]);
     for (let period = 0; dates.size < count && period <= MOST_DATES; period++) {
         const [first, matches] = periodOf(rule, start, period * interval);
-        if (first > last || first.length > last.length) break;
+        if (first > last || first > LAST_DATE || first.length > last.length) break;
         matches
             .filter((date) => months?.includes(Number(date.slice(5, 7))) ?? true)
             .filter((_, index, { length }) => places?.some((place) => isAt(place, index, length)) ?? true)
