@@ -148,3 +148,13 @@ test('Print month prints the month shown', async ({ page }) => {
     await expect(printed.locator('h1')).toHaveText('February 2027');
     await expect(printed.locator('td').first()).toHaveText('1Day 3');
 });
+
+test('an .ics file is read by the bundled app', async ({ page }) => {
+    const event = ['BEGIN:VEVENT', 'DTSTART;VALUE=DATE:20270118', 'SUMMARY:No school', 'END:VEVENT'];
+    const buffer = Buffer.from(['BEGIN:VCALENDAR', ...event, 'END:VCALENDAR'].join('\r\n'));
+    await launch(page);
+    await setUpClass(page);
+    await setRotation(page, { dayCount: 3, startDate: '2027-01-04' });
+    await importYear(page, { name: 'school.ics', mimeType: 'text/calendar', buffer });
+    await expect(dateCell(page, '2027-01-18')).toHaveAccessibleName(/No school/);
+});
