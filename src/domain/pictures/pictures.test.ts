@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { starterAvatars } from '../../data/avatars';
 import drawings from '../../data/symbols/drawings.generated.json';
 import { pictureGroups } from '../../data/picture-groups';
 import { emojiLibrary } from '../../data/symbols/library';
@@ -11,7 +12,9 @@ import { parsePicture, photosIn, symbolUri } from './uri';
 const all = [...vocabulary, ...emojiLibrary];
 
 test('every word has its own drawing, and every picture is in one of the picker’s groups', () => {
-    expect(vocabulary.map(({ label }) => symbolUri(label))).toEqual(Object.keys(drawings));
+    expect([...vocabulary.map(({ label }) => symbolUri(label)), ...starterAvatars]).toEqual(
+        Object.keys(drawings),
+    );
     expect(vocabulary.filter(({ universalCore }) => universalCore)).toHaveLength(36);
     const groups: string[] = pictureGroups.flatMap((group) => group.groups);
     expect(all.filter(({ group }) => !groups.includes(group))).toEqual([]);
