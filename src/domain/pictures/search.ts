@@ -11,19 +11,35 @@ function wordsOf(text: string): string[] {
 
 const singular = (word: string): string => (word.length > 3 ? word.replace(/s$/, '') : word);
 
-function rankOf({ label, keywords }: Pickable, wanted: string[]): number {
-    const named = wordsOf(label);
+type Words = { named: string[]; all: string[] };
+
+// Splitting every picture's words again on each keystroke is most of a search's work.
+const known = new WeakMap<Pickable, Words>();
+
+function wordsFor(picture: Pickable): Words {
+    let words = known.get(picture);
+    if (!words) {
+        const named = wordsOf(picture.label);
+        words = { named, all: [...named, ...wordsOf(picture.keywords.join(' '))] };
+        known.set(picture, words);
+    }
+    return words;
+}
+
+function rankOf({ named, all }: Words, wanted: string[], stems: string[]): number {
     const holds = (words: string[]): boolean =>
-        wanted.every((part) => words.some((word) => word.startsWith(singular(part))));
-    if (named.join() === wanted.join()) return 0;
-    if (holds(named)) return 1;
-    return holds([...named, ...wordsOf(keywords.join(' '))]) ? 2 : -1;
+        stems.every((stem) => words.some((word) => word.startsWith(stem)));
+    if (!holds(all)) return -1;
+    if (!holds(named)) return 2;
+    return named.join() === wanted.join() ? 0 : 1;
 }
 
 /** Pictures that match every word typed: the exact name first, then other names, then keywords. */
 export function searchPictures(pictures: readonly Pickable[], search: string): Pickable[] {
     const wanted = wordsOf(search);
+    const stems = wanted.map(singular);
     const ranks: Pickable[][] = [[], [], []];
-    if (wanted.length) for (const picture of pictures) ranks[rankOf(picture, wanted)]?.push(picture);
+    if (wanted.length)
+        for (const picture of pictures) ranks[rankOf(wordsFor(picture), wanted, stems)]?.push(picture);
     return ranks.flat();
 }
